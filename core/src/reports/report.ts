@@ -63,7 +63,9 @@ export const reportFieldsSchema = z.object({
   /** Absent for a position chosen on the map. */
   accuracyM: z.number().nonnegative().optional(),
   count: z
-    .int(withCode("countOutOfRange"))
+    .number(withCode("countOutOfRange"))
+    // A failure of z.int() would abort the rules that span several fields.
+    .refine(Number.isInteger, withCode("countOutOfRange"))
     .min(MIN_COUNT, withCode("countOutOfRange"))
     .max(MAX_COUNT, withCode("countOutOfRange"))
     .optional(),
