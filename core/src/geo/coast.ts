@@ -1,0 +1,23 @@
+import { getDistanceM } from "./distance";
+import shoreline from "./generated/shoreline.json" with { type: "json" };
+import type { LatLon } from "./geometry";
+import { findNearestPoint } from "./pointIndex";
+
+/** A report must lie within this distance of the Welsh shoreline, on land or at sea. */
+export const COAST_LIMIT_M = 20_000;
+
+let shorelinePoints: LatLon[] | undefined;
+
+/**
+ * Returns points along the Welsh shoreline, islets and estuaries included. They are at most 500 m
+ * apart, so at `COAST_LIMIT_M` the nearest one is within 2 m of the distance to the line.
+ */
+export function getShorelinePoints(): readonly LatLon[] {
+  shorelinePoints ??= shoreline.lats.map((lat, index) => ({ lat, lon: shoreline.lons[index] }));
+  return shorelinePoints;
+}
+
+export function isWithinCoastLimit(point: LatLon): boolean {
+  const nearestPoint = findNearestPoint(getShorelinePoints(), point);
+  return nearestPoint !== undefined && getDistanceM(point, nearestPoint) <= COAST_LIMIT_M;
+}
