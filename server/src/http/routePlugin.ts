@@ -1,0 +1,11 @@
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
+
+import type { Database } from "../database/database";
+
+export interface RouteOptions {
+  database: Database;
+  getNow: () => Date;
+}
+
+/** The routes of one feature. */
+export type RoutePlugin = FastifyPluginAsyncZod<RouteOptions>;
