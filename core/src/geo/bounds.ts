@@ -70,3 +70,12 @@ export function getDistanceToBoundsM({ lat, lon }: LatLon, bounds: Bounds): numb
   const latGap = Math.max(bounds.south - lat, 0, lat - bounds.north);
   return Math.hypot(lonGap * getMetresPerLonDegree(lat), latGap * METRES_PER_LAT_DEGREE);
 }
+
+export function doBoundsIntersect(first: Bounds, second: Bounds): boolean {
+  return (
+    first.west <= second.east &&
+    second.west <= first.east &&
+    first.south <= second.north &&
+    second.south <= first.north
+  );
+}

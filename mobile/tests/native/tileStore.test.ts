@@ -1,0 +1,31 @@
+import { File } from "expo-file-system";
+
+import { nativeTileStore } from "@/native/tileStore";
+
+const PNG = Uint8Array.of(137, 80, 78, 71);
+
+beforeEach(() => {
+  nativeTileStore.clear("light");
+  nativeTileStore.writeTile("light", "7/62/42", PNG);
+});
+
+it("writes a tile as z/x/y, with no extension, under its directory", async () => {
+  const file = new File(`${nativeTileStore.getDirectory("light")}/7/62/42`);
+
+  expect(await file.bytes()).toEqual(PNG);
+});
+
+it("is complete only for the version that was marked", () => {
+  nativeTileStore.markComplete("light", "v1");
+
+  expect(nativeTileStore.isComplete("light", "v1")).toBe(true);
+  expect(nativeTileStore.isComplete("light", "v2")).toBe(false);
+});
+
+it("is incomplete after it is cleared", () => {
+  nativeTileStore.markComplete("light", "v1");
+
+  nativeTileStore.clear("light");
+
+  expect(nativeTileStore.isComplete("light", "v1")).toBe(false);
+});
