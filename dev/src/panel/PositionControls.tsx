@@ -1,0 +1,3 @@
+export function PositionControls(): null {
+  return null;
+}

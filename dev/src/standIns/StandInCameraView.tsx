@@ -1,0 +1,3 @@
+export function StandInCameraView(): null {
+  return null;
+}

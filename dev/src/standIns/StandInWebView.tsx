@@ -1,0 +1,3 @@
+export function StandInWebView(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { defineScreen } from "../support/defineScreen";
+
+defineScreen("not-found", { path: "/no-such-page" });

@@ -1,0 +1,4 @@
+import { createNativeServices } from "@/native/nativeServices";
+import { startApp } from "@/startup/startApp";
+
+startApp(createNativeServices());

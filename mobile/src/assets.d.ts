@@ -1,0 +1,20 @@
+// Metro resolves each of these imports to an asset module id.
+declare module "*.webp" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.png" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.ttf" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.zip" {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,1 @@
+export const illustrations: ReadonlyMap<string, number> = new Map();

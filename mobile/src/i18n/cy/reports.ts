@@ -1,0 +1,4 @@
+import type { reports as english } from "../en/reports";
+import type { WelshStrings } from "../welshStrings";
+
+export const reports: WelshStrings<typeof english> = {};

@@ -1,0 +1,3 @@
+export function useUnsentReportCount(): number {
+  return 0;
+}

@@ -1,0 +1,27 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { type ReactElement, useEffect } from "react";
+
+import { useTheme } from "@/ui/theme";
+
+import { startForegroundTasks } from "../foregroundTasks";
+
+export function RootStack(): ReactElement {
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
+  useEffect(() => startForegroundTasks(), []);
+
+  return (
+    <ThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        {/* A native modal would cover the sheets and toasts on iOS, so the form only moves like one. */}
+        <Stack.Screen
+          name="report/new"
+          options={{ animation: "slide_from_bottom", gestureEnabled: false }}
+        />
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,14 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+
+import { TAB_NAMES, TabBar } from "./TabBar";
+
+export function TabLayout(): ReactElement {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TAB_NAMES.map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

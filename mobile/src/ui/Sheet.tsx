@@ -1,0 +1,119 @@
+import {
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheet,
+} from "@gorhom/bottom-sheet";
+import { useIsFocused } from "expo-router";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "./AppText";
+import { createThemedStyles, radii, SCREEN_MARGIN } from "./theme";
+import { useHardwareBack } from "./useHardwareBack";
+
+interface SheetProps {
+  /** Called once the user has dismissed the sheet. The parent then unmounts it. */
+  onClose: () => void;
+  children: ReactNode;
+  title?: string;
+  /** The most of the window's height that the sheet covers, from 0 to 1. Longer content scrolls. */
+  maxHeightFraction?: number;
+}
+
+function SheetBackdrop({ style }: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { close } = useBottomSheet();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t("common.close")}
+      onPress={() => close()}
+      style={[StyleSheet.absoluteFill, style, styles.backdrop]}
+    />
+  );
+}
+
+/** Replaces the library's background, which announces itself in English. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[StyleSheet.absoluteFill, style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+function PresentedSheet({
+  onClose,
+  children,
+  title,
+  maxHeightFraction = 0.86,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  useEffect(() => modalRef.current?.present(), []);
+  useHardwareBack(true, () => modalRef.current?.dismiss());
+
+  function handleDismiss(): void {
+    // The library also calls onDismiss after an unmount, which is not the user closing the sheet.
+    if (modalRef.current !== null) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      maxDynamicContentSize={height * maxHeightFraction}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView>
+        <View style={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}>
+          {title ? (
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+          ) : null}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/** A bottom sheet that is open while it is mounted. It hides while another screen is on top of its own. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
+}
+
+const useStyles = createThemedStyles(({ colors, shadow }) => ({
+  backdrop: { backgroundColor: "rgba(6, 20, 24, 0.12)" },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadow,
+    pointerEvents: "none",
+  },
+  handle: {
+    width: 38,
+    height: 5,
+    alignSelf: "center",
+    marginTop: 8,
+    marginBottom: 10,
+    borderRadius: radii.round,
+    backgroundColor: colors.border,
+  },
+  content: { gap: 14, paddingHorizontal: SCREEN_MARGIN },
+}));

@@ -1,0 +1,18 @@
+import { openURL } from "expo-linking";
+import { type Href, router } from "expo-router";
+
+import { runUserAction } from "./toast";
+
+const EXTERNAL_LINK_PATTERN = /^(https:\/\/|tel:|mailto:)/i;
+const IN_APP_LINK_PATTERN = /^\/([a-z]|$)/;
+
+/** Returns true for https, tel, mailto and in-app links. Editors' text can hold no other kind. */
+export function isAllowedLink(url: string): boolean {
+  return EXTERNAL_LINK_PATTERN.test(url) || IN_APP_LINK_PATTERN.test(url);
+}
+
+/** Opens `url` if `isAllowedLink` accepts it, and otherwise does nothing. */
+export function openLink(url: string): void {
+  if (IN_APP_LINK_PATTERN.test(url)) router.push(url as Href);
+  else if (EXTERNAL_LINK_PATTERN.test(url)) runUserAction("open a link", openURL(url));
+}

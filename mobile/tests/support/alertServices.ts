@@ -1,0 +1,3 @@
+export function createTestAlertServices() {
+  return { location: {}, notifications: {}, pushChannel: {} };
+}

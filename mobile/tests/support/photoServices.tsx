@@ -1,0 +1,3 @@
+export function createTestPhotoServices() {
+  return { photos: {}, CameraView: () => null };
+}

@@ -1,0 +1,3 @@
+export function createTestViewerServices() {
+  return { motion: {}, WebView: () => null };
+}
