@@ -72,7 +72,14 @@ export async function createServer({
 
   await server.register(helmet, { crossOriginResourcePolicy: { policy: "cross-origin" } });
   await server.register(compress, { globalDecompression: false });
-  await server.register(rateLimit, { max: rateLimitPerMinute, timeWindow: MINUTE_MS });
+  await server.register(rateLimit, {
+    global: false,
+    max: rateLimitPerMinute,
+    timeWindow: MINUTE_MS,
+    allowList: (request) => request.url === "/health",
+  });
+  // The plugin's global mode runs after a route's token guard, so it would not count refusals.
+  server.addHook("onRequest", server.rateLimit());
   await server.register(swagger, OPEN_API_OPTIONS);
   for (const routePlugin of ROUTE_PLUGINS) {
     await server.register(routePlugin, { database, getNow });

@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
 import { createValidationError, HttpError } from "./httpError";
+import { formatByteLimit } from "./limits";
 
 function getFieldErrors({
   validation = [],
@@ -24,7 +25,7 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
     return new HttpError(
       413,
       "payloadTooLarge",
-      `${message}: the limit is ${request.routeOptions.bodyLimit} bytes`,
+      `The body exceeds the limit of ${formatByteLimit(request.routeOptions.bodyLimit)}`,
     );
   }
   if (statusCode === 415) return new HttpError(415, "unsupportedMediaType", message);

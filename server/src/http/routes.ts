@@ -8,7 +8,6 @@ export const systemRoutes: RoutePlugin = async (server, { database }) => {
   server.get(
     "/health",
     {
-      config: { rateLimit: false },
       schema: {
         summary: "Check that the database answers",
         response: { 200: z.object({ status: z.literal("ok") }) },
