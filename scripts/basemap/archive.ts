@@ -35,7 +35,7 @@ export async function createTileArchive(
     entries[entryNamesByPath[path]] = png;
   }
 
-  entries[TILE_INDEX_NAME] = strToU8(JSON.stringify(entryNamesByPath));
-  // Level 0 spares the phone from inflating in JavaScript; PNG data is already compressed.
+  entries[TILE_INDEX_NAME] = [strToU8(JSON.stringify(entryNamesByPath)), { level: 9 }];
+  // Level 0 spares the phone from inflating the PNG entries in JavaScript.
   return zipSync(entries, { level: 0, mtime: ENTRY_TIME });
 }

@@ -3,11 +3,11 @@ import {
   getBoundsCenter,
   getPointsBounds,
   isPointInBounds,
-  padBounds,
-  WALES_BOUNDS,
 } from "@glannau/core/geo/bounds";
+import { getShorelinePoints } from "@glannau/core/geo/coast";
 import { getPolygonParts, toLatLon } from "@glannau/core/geo/coordinates";
 import type { PolygonGeometry } from "@glannau/core/geo/geometry";
+import { hasPointWithin } from "@glannau/core/geo/pointIndex";
 import { isPointInPolygon } from "@glannau/core/geo/polygons";
 import { getViewportBounds, TILE_SIZE_PT, type Viewport } from "@glannau/core/geo/viewport";
 
@@ -31,9 +31,10 @@ export interface PlannedTile {
   uniformFill?: "land" | "sea";
 }
 
-/** Above this zoom, tiles exist only near Wales, and only where the tile below has detail. */
+/** Above this zoom, tiles exist only along the Welsh shore and under labels. */
 const MAX_COMPLETE_ZOOM = 11;
-const DETAIL_BOUNDS = padBounds(WALES_BOUNDS, 12_000);
+/** Half the diagonal of a zoom 12 tile, plus the shore bands of zoom 11. */
+const DETAIL_RADIUS_M = 5700;
 /** Covers the halo, the dot's radius and glyphs that overhang their measured box. */
 const LABEL_MARGIN_PT = 6;
 
@@ -105,8 +106,16 @@ export function planTiles(land: PolygonGeometry, labels: Label[]): PlannedTile[]
   function needsChildTile(quadrant: Viewport): boolean {
     const bounds = getViewportBounds(quadrant);
     if (quadrant.zoom < MAX_COMPLETE_ZOOM) return doBoundsIntersect(bounds, COVERAGE_BOUNDS);
-    if (quadrant.zoom === MAX_TILE_ZOOM || !doBoundsIntersect(bounds, DETAIL_BOUNDS)) return false;
-    return hasDetail(quadrant) || hasDetail(getChildTile(quadrant));
+    if (quadrant.zoom === MAX_TILE_ZOOM) return false;
+
+    const isNearWales = hasPointWithin(
+      getShorelinePoints(),
+      getBoundsCenter(bounds),
+      DETAIL_RADIUS_M,
+    );
+    return [quadrant, getChildTile(quadrant)].some((viewport) =>
+      isNearWales ? hasDetail(viewport) : findLabels(viewport).length > 0,
+    );
   }
 
   function getUniformFill(viewport: Viewport): PlannedTile["uniformFill"] {

@@ -11,8 +11,8 @@ import { TILE_SIZE_PX } from "../../mobile/src/services/tileStore";
 import { createTextElement } from "./fonts";
 import { LINE_HEIGHT_PT, type PlacedLabel } from "./labels";
 
-/** Just inside the land data's bounding box, whose edges would otherwise be drawn as shoreline. */
-export const COVERAGE_BOUNDS: Bounds = { west: -7.55, south: 49.65, east: -0.85, north: 55.15 };
+/** Inside the land data, and enough to fill a tall phone that shows the whole Welsh coast. */
+export const COVERAGE_BOUNDS: Bounds = { west: -7.55, south: 49.9, east: -0.85, north: 54.6 };
 
 const BASELINE_OFFSET_PT = 10.5;
 const HALO_WIDTH_PT = 2.5;

@@ -7,6 +7,26 @@ import { projectToMercator } from "@glannau/core/geo/mercator";
 const WORLD_SIZE = 2 ** 24;
 const EDGES_PER_CHUNK = 48;
 
+/** The longitudes at which the source is clipped, each with how far to extend the land beyond it. */
+const EXTENSIONS_DEG_BY_LON = new Map([
+  [-7.6, -5],
+  [-0.8, 5],
+]);
+
+/** Moves clipped edges far out of view, so that a wide map does not show them as shoreline. */
+function extendClippedEdges(ring: Coordinate[]): Coordinate[] {
+  return ring.flatMap(([lon, lat], index): Coordinate[] => {
+    const extensionDeg = EXTENSIONS_DEG_BY_LON.get(lon);
+    const next = ring.at(index + 1);
+    if (extensionDeg === undefined || next?.[0] !== lon) return [[lon, lat]];
+    return [
+      [lon, lat],
+      [lon + extensionDeg, lat],
+      [lon + extensionDeg, next[1]],
+    ];
+  });
+}
+
 function createChunk(coordinates: Coordinate[]): LandChunk {
   const points = coordinates.map(toLatLon).map(projectToMercator);
   const xs = points.map(({ x }) => Math.round(x * WORLD_SIZE));
@@ -31,5 +51,8 @@ function splitRing(ring: Coordinate[]): LandChunk[] {
 
 /** Projects and splits `land`, so that a phone can draw any part without reading the rest. */
 export function createLandData(land: PolygonGeometry): LandData {
-  return { worldSize: WORLD_SIZE, rings: getPolygonParts(land).flat().map(splitRing) };
+  return {
+    worldSize: WORLD_SIZE,
+    rings: getPolygonParts(land).flat().map(extendClippedEdges).map(splitRing),
+  };
 }

@@ -1,10 +1,13 @@
-import { getDistanceM } from "./distance";
+import { isPointInBounds, padBounds, WALES_BOUNDS } from "./bounds";
 import shoreline from "./generated/shoreline.json" with { type: "json" };
 import type { LatLon } from "./geometry";
-import { findNearestPoint } from "./pointIndex";
+import { hasPointWithin } from "./pointIndex";
 
 /** A report must lie within this distance of the Welsh shoreline, on land or at sea. */
 export const COAST_LIMIT_M = 20_000;
+
+/** Twice the limit, because the Smalls lie 8 km outside `WALES_BOUNDS`. */
+const SEARCH_BOUNDS = padBounds(WALES_BOUNDS, 2 * COAST_LIMIT_M);
 
 let shorelinePoints: LatLon[] | undefined;
 
@@ -18,6 +21,8 @@ export function getShorelinePoints(): readonly LatLon[] {
 }
 
 export function isWithinCoastLimit(point: LatLon): boolean {
-  const nearestPoint = findNearestPoint(getShorelinePoints(), point);
-  return nearestPoint !== undefined && getDistanceM(point, nearestPoint) <= COAST_LIMIT_M;
+  return (
+    isPointInBounds(point, SEARCH_BOUNDS) &&
+    hasPointWithin(getShorelinePoints(), point, COAST_LIMIT_M)
+  );
 }

@@ -1,9 +1,14 @@
 import Flatbush from "flatbush";
 
+import { getMetresPerLonDegree } from "./coordinates";
+import { getDistanceM } from "./distance";
 import type { LatLon } from "./geometry";
 import { projectToMercator } from "./mercator";
 
-const NODE_SIZE = 4;
+// Half the side of a square inside a unit circle, and of one round it. Both allow 2% for the change
+// in Mercator scale across a radius of up to 100 km.
+const INNER_HALF_SIDE = 0.69;
+const OUTER_HALF_SIDE = 1.02;
 
 const treeCache = new WeakMap<readonly LatLon[], Flatbush>();
 
@@ -12,7 +17,7 @@ function getTree(points: readonly LatLon[]): Flatbush {
   const cachedTree = treeCache.get(points);
   if (cachedTree) return cachedTree;
 
-  const tree = new Flatbush(points.length, NODE_SIZE);
+  const tree = new Flatbush(points.length);
   for (const { x, y } of points.map(projectToMercator)) tree.add(x, y);
   tree.finish();
   treeCache.set(points, tree);
@@ -35,4 +40,25 @@ export function findNearestPoint<Point extends LatLon>(
     isEligible(points[index]),
   );
   return indexes.length === 0 ? undefined : points[indexes[0]];
+}
+
+/**
+ * Returns true if any of `points`, which must not be empty, is within `radiusM` of `origin`.
+ * `origin` must be within 60° of the equator.
+ */
+export function hasPointWithin(
+  points: readonly LatLon[],
+  origin: LatLon,
+  radiusM: number,
+): boolean {
+  const { x, y } = projectToMercator(origin);
+  const radius = radiusM / (360 * getMetresPerLonDegree(origin.lat));
+  const hasPointInSquare = (halfSide: number): boolean =>
+    getTree(points).collides(x - halfSide, y - halfSide, x + halfSide, y + halfSide);
+
+  if (hasPointInSquare(radius * INNER_HALF_SIDE)) return true;
+  if (!hasPointInSquare(radius * OUTER_HALF_SIDE)) return false;
+
+  const nearestPoint = findNearestPoint(points, origin);
+  return nearestPoint !== undefined && getDistanceM(origin, nearestPoint) <= radiusM;
 }

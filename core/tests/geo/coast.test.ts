@@ -1,7 +1,8 @@
+import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { isWithinCoastLimit } from "../../src/geo/coast";
-import { getDestination } from "../../src/geo/distance";
+import { getShorelinePoints, isWithinCoastLimit } from "../../src/geo/coast";
+import { getDestination, getDistanceM } from "../../src/geo/distance";
 
 const THE_SMALLS = { lat: 51.7212, lon: -5.6698 };
 
@@ -36,5 +37,23 @@ describe("isWithinCoastLimit", () => {
 
   it("rejects a point 20.2 km west of the Smalls", () => {
     expect(isWithinCoastLimit(getDestination(THE_SMALLS, 20_200, 270))).toBe(false);
+  });
+
+  it("agrees with a scan of the whole shoreline", () => {
+    const shoreline = getShorelinePoints();
+    const pointsNearLimit = fc
+      .tuple(fc.nat(shoreline.length - 1), fc.integer({ min: 19_000, max: 30_000 }), fc.nat(359))
+      .map(([index, distanceM, bearingDeg]) =>
+        getDestination(shoreline[index], distanceM, bearingDeg),
+      );
+
+    fc.assert(
+      fc.property(pointsNearLimit, (point) => {
+        expect(isWithinCoastLimit(point)).toBe(
+          shoreline.some((shorePoint) => getDistanceM(point, shorePoint) <= 20_000),
+        );
+      }),
+      { numRuns: 500, seed: 1 },
+    );
   });
 });
