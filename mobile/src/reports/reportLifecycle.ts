@@ -1,7 +1,34 @@
+import { runInBackground } from "@/logging/logFailure";
+import { onReconnect } from "@/network/connectionStore";
+import { onForeground } from "@/services/appState";
 import type { Unsubscribe } from "@/services/subscription";
 
-export async function loadReports(): Promise<void> {}
-export async function processReportQueue(): Promise<void> {}
+import { getNextRunDelayMs } from "./queue/retryPolicy";
+import { getReports, reportQueue, reportRepository, triggerReportQueue } from "./reportStore";
+
+export function loadReports(): Promise<void> {
+  return reportRepository.loadReports();
+}
+
+export function processReportQueue(): Promise<void> {
+  return reportQueue.processReports();
+}
+
+function startQueueTimer(): Unsubscribe {
+  let timer: ReturnType<typeof setTimeout>;
+  function runAndReschedule(): void {
+    triggerReportQueue();
+    timer = setTimeout(runAndReschedule, getNextRunDelayMs(getReports(), new Date()));
+  }
+  runAndReschedule();
+  return () => clearTimeout(timer);
+}
+
+/** Runs the queue now, on its timer, on foreground and on reconnect. */
 export function startReportQueue(): Unsubscribe[] {
-  return [];
+  return [
+    startQueueTimer(),
+    onForeground(triggerReportQueue),
+    onReconnect(() => runInBackground("retry reports", reportQueue.processAfterReconnect())),
+  ];
 }
