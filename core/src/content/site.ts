@@ -40,8 +40,12 @@ export const siteSchema = z.object({
   accessCy: translationSchema,
   lat: latitudeSchema,
   lon: longitudeSchema,
+  /** True if the position may be out by up to about 1 km. */
+  isPositionApproximate: z.boolean().default(false),
   /** The English name of the site's Area. */
   county: z.string().min(1),
+  /** The site's strongest legal designation. */
+  protection: z.enum(["protectedWreck", "scheduled", "interim", "listed"]).optional(),
   /** National Primary Record Number in the National Monuments Record of Wales. */
   nprn: z.int().positive().optional(),
   /** A bundled illustration. It shows this site if it equals `id`, and otherwise a site of its kind. */
