@@ -7,6 +7,8 @@ import { MINUTE_MS } from "@glannau/core/time/durations";
 import Fastify, { type FastifyInstance } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
+import { centreRoutes } from "./centres/routes";
+import { contentRoutes } from "./content/routes";
 import { type Database, openDatabase } from "./database/database";
 import { migrateDatabase } from "./database/migrate";
 import { handleError } from "./http/errorHandler";
@@ -15,6 +17,9 @@ import { DEFAULT_RATE_LIMIT_PER_MINUTE } from "./http/limits";
 import { createLoggingOptions, type LogStream } from "./http/logging";
 import { OPEN_API_OPTIONS } from "./http/openApi";
 import { systemRoutes } from "./http/routes";
+import { noticeRoutes } from "./notices/routes";
+import { recordRoutes } from "./records/routes";
+import { reportRoutes } from "./reports/routes";
 
 declare module "fastify" {
   interface FastifyInstance {
@@ -25,7 +30,14 @@ declare module "fastify" {
 /** The time allowed for receiving a request: enough for a 50 MB upload at 1.5 Mbit/s. */
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
-const ROUTE_PLUGINS = [systemRoutes];
+const ROUTE_PLUGINS = [
+  systemRoutes,
+  reportRoutes,
+  centreRoutes,
+  recordRoutes,
+  contentRoutes,
+  noticeRoutes,
+];
 
 export interface ServerOptions {
   databaseUrl: string;

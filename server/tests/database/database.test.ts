@@ -1,0 +1,66 @@
+import { sql } from "drizzle-orm";
+import { expect, it, onTestFinished, vi } from "vitest";
+
+import { createServer } from "../../src/createServer";
+import { runTransaction } from "../../src/database/database";
+import { reports } from "../../src/reports/tables";
+import { createTemporaryDatabase, getDatabaseName, runMaintenanceQuery } from "../support/postgres";
+import { publishReportContent } from "../support/reportContent";
+import { createReport, getTestNow, postReport } from "../support/reportFixtures";
+import { useTestServer } from "../support/testServer";
+
+const api = useTestServer({ getNow: getTestNow });
+
+function terminateConnections() {
+  return runMaintenanceQuery(
+    "select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1 and usename = current_user",
+    [getDatabaseName(api.databaseUrl)],
+  );
+}
+
+function setConnectionsAllowed(isAllowed) {
+  return runMaintenanceQuery(
+    `alter database ${getDatabaseName(api.databaseUrl)} allow_connections ${isAllowed}`,
+  );
+}
+
+async function getStatusCodes() {
+  const health = await api.server.inject("/health");
+  const report = await postReport(api.server, createReport());
+  return { health: health.statusCode, report: report.statusCode };
+}
+
+it("fails retryably while the database is down, and recovers when it is back", async () => {
+  await publishReportContent(api.database);
+  await getStatusCodes();
+
+  await setConnectionsAllowed(false);
+  await terminateConnections();
+  const duringOutage = await getStatusCodes();
+  await setConnectionsAllowed(true);
+
+  expect(duringOutage).toEqual({ health: 503, report: 500 });
+  expect(await getStatusCodes()).toEqual({ health: 200, report: 200 });
+});
+
+it("frees the pool slot of a connection that is lost inside a transaction", async () => {
+  const transaction = runTransaction(api.database, async (queries) => {
+    await terminateConnections();
+    await queries.execute(sql`select 1`);
+  });
+
+  await expect(transaction).rejects.toThrow();
+  await vi.waitFor(() => expect(api.database.$client.totalCount).toBe(0));
+});
+
+it("migrates an empty database when four instances start at once", async () => {
+  const { databaseUrl, drop } = await createTemporaryDatabase();
+  onTestFinished(drop);
+
+  const servers = await Promise.all([1, 2, 3, 4].map(() => createServer({ databaseUrl })));
+  onTestFinished(() => Promise.all(servers.map((server) => server.close())));
+
+  expect(await Promise.all(servers.map(({ database }) => database.$count(reports)))).toEqual([
+    0, 0, 0, 0,
+  ]);
+});
