@@ -22,6 +22,8 @@ interface SheetProps {
   title?: string;
   /** The most of the window's height that the sheet covers, from 0 to 1. Longer content scrolls. */
   maxHeightFraction?: number;
+  /** If false, the screen above the sheet stays usable. */
+  hasBackdrop?: boolean;
 }
 
 function SheetBackdrop({ style }: BottomSheetBackdropProps): ReactElement {
@@ -52,6 +54,7 @@ function PresentedSheet({
   children,
   title,
   maxHeightFraction = 0.86,
+  hasBackdrop = true,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -73,7 +76,7 @@ function PresentedSheet({
       accessibilityLabel={null}
       stackBehavior="push"
       maxDynamicContentSize={height * maxHeightFraction}
-      backdropComponent={SheetBackdrop}
+      backdropComponent={hasBackdrop ? SheetBackdrop : undefined}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}

@@ -1,0 +1,45 @@
+import { z } from "zod";
+
+import { requestJson } from "@/network/apiClient";
+
+import { installTestServices } from "../support/services";
+
+function requestWith(fetch) {
+  installTestServices({ fetch });
+  return requestJson({ path: "/health", timeoutMs: 20 }, z.object({ id: z.string() }));
+}
+
+function createResponse(body, contentType, status = 200) {
+  return new Response(body, { status, headers: { "content-type": contentType } });
+}
+
+it("returns the parsed body of a 2xx response", async () => {
+  const request = requestWith(async () => createResponse('{"id":"a"}', "application/json"));
+
+  await expect(request).resolves.toEqual({ id: "a" });
+});
+
+it("rejects a Wi-Fi login page that answers 200", async () => {
+  const request = requestWith(async () => createResponse("<html>", "text/html"));
+
+  await expect(request).rejects.toMatchObject({ failure: { kind: "invalidResponse" } });
+});
+
+it("reports the status and code of a refusal", async () => {
+  const request = requestWith(async () =>
+    createResponse('{"code":"rateLimited","message":""}', "application/json", 429),
+  );
+
+  await expect(request).rejects.toMatchObject({
+    failure: { status: 429, body: { code: "rateLimited" } },
+  });
+});
+
+it("aborts a request after timeoutMs", async () => {
+  const request = requestWith(
+    (_url, { signal }) =>
+      new Promise((_resolve, reject) => signal.addEventListener("abort", reject)),
+  );
+
+  await expect(request).rejects.toMatchObject({ failure: { kind: "timeout" } });
+});
