@@ -11,6 +11,8 @@ export const tidePortSchema = z.object({
   county: z.string().min(1),
   lat: latitudeSchema,
   lon: longitudeSchema,
+  /** The harmonic constants that predict the port's tides. Without it, editors supply the rows. */
+  stationId: z.string().min(1).optional(),
   /** The credit that the source of the port's predictions requires. */
   attribution: z.string().default(""),
 });
