@@ -1,3 +1,4 @@
+import type { Notice } from "@glannau/core/content/notice";
 import type { LatLon } from "@glannau/core/geo/geometry";
 
 export const DEVICE_STORAGE_KEY = "simulated-device";
@@ -16,7 +17,7 @@ export interface ShownNotification {
   title: string;
   body: string;
   /** The route that a tap opens. */
-  path?: string;
+  path: string;
 }
 
 /** The simulated phone. The panel and the browser tests set it, and the stand-ins read it. */
@@ -38,6 +39,8 @@ export interface DeviceState {
   /** The system text size, where 1 is 100%. Read at page load. */
   fontScale: number;
   notifications: ShownNotification[];
+  /** Notices that the fake push channel delivers in addition to the server's. */
+  testNotices: Notice[];
 }
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
@@ -54,4 +57,5 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   clockOffsetMs: 0,
   fontScale: 1,
   notifications: [],
+  testNotices: [],
 };
