@@ -1,0 +1,5 @@
+/** Epoch milliseconds; `endMs` is exclusive. */
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
