@@ -1,9 +1,11 @@
+import type { Content } from "@glannau/core/content/content";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useContent } from "@/content/contentStore";
 import { useContentText } from "@/content/useContentText";
+import { getLatestFix } from "@/location/locationStore";
 import { Chip, ChipRow } from "@/ui/Chip";
 import { EmptyState } from "@/ui/EmptyState";
 import { NavigationHeader } from "@/ui/Header";
@@ -11,8 +13,13 @@ import { ScrollScreen } from "@/ui/Screen";
 import { useToday } from "@/ui/useNow";
 
 import { getSelectableDates } from "../tideDates";
-import { getListedPorts, getPortNames } from "../tidePorts";
+import { findTidePort, getListedPorts, getPortNames } from "../tidePorts";
 import { PortTides } from "./PortTides";
+
+function findLocalPortId(content: Content): string | undefined {
+  const fix = getLatestFix();
+  return fix && findTidePort(content, fix)?.id;
+}
 
 /** Both values come from a link. An unlisted port gives the first one, and an unusable date today. */
 interface TidesScreenProps {
@@ -24,12 +31,13 @@ export function TidesScreen({ linkedPortId, linkedDate }: TidesScreenProps): Rea
   const { t } = useTranslation();
   const getText = useContentText();
   const today = useToday();
-  const ports = getListedPorts(useContent().tidePorts);
-  const [chosenPortId, setChosenPortId] = useState(linkedPortId);
+  const content = useContent();
+  const [chosenPortId, setChosenPortId] = useState(() => linkedPortId ?? findLocalPortId(content));
   const [chosenDate, setChosenDate] = useState(linkedDate);
   const [isElsewhere, setIsElsewhere] = useState(false);
 
   const header = <NavigationHeader title={t("tides.title")} />;
+  const ports = getListedPorts(content.tidePorts);
   const dates = getSelectableDates(today, linkedDate);
   const selectedPort = ports.find(({ id }) => id === chosenPortId) ?? ports.at(0);
 

@@ -1,0 +1,62 @@
+import type { Site } from "@glannau/core/content/site";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { ContentImage } from "@/content/components/ContentImage";
+import { ContentText } from "@/content/components/ContentText";
+import { useContentItem } from "@/content/contentStore";
+import { useContentText } from "@/content/useContentText";
+import { AppText } from "@/ui/AppText";
+import { Button } from "@/ui/Button";
+import { DetailScreen } from "@/ui/DetailScreen";
+import { NotFoundScreen } from "@/ui/NotFoundScreen";
+
+import { useSitePicture } from "../../hooks/useSitePicture";
+import { openSiteReport } from "../../siteLinks";
+import { LinksSection } from "./LinksSection";
+import { LocationSection } from "./LocationSection";
+import { SiteHeading } from "./SiteHeading";
+import { VisitingSection } from "./VisitingSection";
+
+function SiteDetail({ site }: { site: Site }): ReactElement {
+  const { t } = useTranslation();
+  const getText = useContentText();
+  const { imageProps, caption } = useSitePicture(site);
+  return (
+    <DetailScreen
+      title={getText(site, "name")}
+      picture={<ContentImage {...imageProps} style={styles.picture} />}
+      footer={
+        site.kind === "archaeology" && (
+          <Button
+            icon="camera-plus-outline"
+            label={t("sites.detail.reportCondition")}
+            onPress={() => openSiteReport(site.id)}
+          />
+        )
+      }
+    >
+      {caption !== undefined && (
+        <AppText variant="caption" color="textSecondary" style={styles.caption}>
+          {caption}
+        </AppText>
+      )}
+      <SiteHeading site={site} />
+      <ContentText item={site} field="desc" />
+      <VisitingSection site={site} />
+      <LocationSection site={site} />
+      <LinksSection site={site} />
+    </DetailScreen>
+  );
+}
+
+export function SiteDetailScreen({ siteId }: { siteId: string }): ReactElement {
+  const site = useContentItem("sites", siteId);
+  return site ? <SiteDetail site={site} /> : <NotFoundScreen />;
+}
+
+const styles = StyleSheet.create({
+  picture: { width: "100%", aspectRatio: 1.15 },
+  caption: { marginVertical: -6 },
+});
