@@ -7,3 +7,14 @@ export function createReportStorage(...reportOverrides) {
   );
   return Object.fromEntries(reports.map((report) => [`report:${report.localId}`, report]));
 }
+
+export const SAVED_CONTACT = { contactName: "Test Recorder", contactEmail: "recorder@example.org" };
+
+/** Attaches the open form's first photo, from the stand-in camera. */
+export async function takePhoto(page, t) {
+  await page.getByRole("button", { name: t("reports.photos.camera") }).click();
+  await page.getByRole("button", { name: t("reports.camera.takePhoto") }).click();
+  await page
+    .getByRole("button", { name: t("reports.photos.position", { number: 1, total: 1 }) })
+    .waitFor();
+}

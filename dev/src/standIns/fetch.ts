@@ -34,6 +34,9 @@ export async function fetchThroughDevice(url: string, init?: RequestInit): Promi
   if (device.serverMode === "500") {
     return Response.json({ code: "internalError", message: "Simulated failure" }, { status: 500 });
   }
-  const [, , reportIdInPath] = pathname.split("/");
-  return Response.json({ serverId: reportIdInPath ?? crypto.randomUUID() });
+  if (init?.body instanceof FormData) return Response.json({ photoIds: [...init.body.keys()] });
+
+  // Derived from localId, so that a replay gets the same serverId, as it does from the real server.
+  const { localId } = JSON.parse(String(init?.body)) as { localId: string };
+  return Response.json({ serverId: localId });
 }

@@ -3,6 +3,7 @@ import { onReconnect } from "@/network/connectionStore";
 import { onForeground } from "@/services/appState";
 import type { Unsubscribe } from "@/services/subscription";
 
+import { recoverPendingPhotos } from "./form/photoFiles";
 import { getNextRunDelayMs } from "./queue/retryPolicy";
 import { getReports, reportQueue, reportRepository, triggerReportQueue } from "./reportStore";
 
@@ -26,6 +27,7 @@ function startQueueTimer(): Unsubscribe {
 
 /** Runs the queue now, on its timer, on foreground and on reconnect. */
 export function startReportQueue(): Unsubscribe[] {
+  runInBackground("recover picked photos", recoverPendingPhotos());
   return [
     startQueueTimer(),
     onForeground(triggerReportQueue),

@@ -42,6 +42,15 @@ export function triggerReportQueue(): void {
   runInBackground("process the report queue", reportQueue.processReports());
 }
 
+/** Keeps the queue from starting on a report until the returned function is called, or the pause expires. */
+export function pauseUpload(localId: string): () => void {
+  reportQueue.pauseReport(localId);
+  return () => {
+    reportQueue.resumeReport(localId);
+    triggerReportQueue();
+  };
+}
+
 /** Stores the unsubmitted `values` of the form that opened `baseReport`. */
 export function saveDraft(baseReport: Report, values: ReportValues): Promise<void> {
   return reportRepository.saveEdit(baseReport, (report) => applyEdit(report, values, new Date()));
@@ -56,6 +65,7 @@ export async function submitReport(baseReport: Report, values: ReportValues): Pr
   await reportRepository.saveEdit(baseReport, (report) =>
     queueRevision(report, values, new Date()),
   );
+  reportQueue.resumeReport(baseReport.localId);
   triggerReportQueue();
 }
 

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/ui/NotFoundScreen";
+export { MyReportsScreen as default } from "@/reports/components/list/MyReportsScreen";

@@ -1,1 +1,11 @@
-export { NotFoundScreen as default } from "@/ui/NotFoundScreen";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ReportFormScreen } from "@/reports/components/form/ReportFormScreen";
+
+type ReportFormParams = Partial<Record<"localId" | "type" | "speciesId" | "siteId", string>>;
+
+export default function ReportFormRoute(): ReactElement {
+  const params = useLocalSearchParams<ReportFormParams>();
+  return <ReportFormScreen key={params.localId} {...params} />;
+}

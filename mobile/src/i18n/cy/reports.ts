@@ -1,4 +1,229 @@
 import type { reports as english } from "../en/reports";
 import type { WelshStrings } from "../welshStrings";
 
-export const reports: WelshStrings<typeof english> = {};
+const UNREADABLE_REPORTS =
+  "Doedd dim modd agor {{count}} adroddiad. Maen nhw ar y ffôn hwn o hyd: ailgychwynnwch yr ap i geisio eto.";
+
+export const reports: WelshStrings<typeof english> = {
+  title: "Fy adroddiadau",
+  newReport: "Adroddiad newydd",
+  types: {
+    wildlife: "Bywyd gwyllt",
+    invasive: "Goresgynnol",
+    archaeology: "Archaeoleg",
+    safariBig5: "Y 5 Mawr",
+  },
+  statuses: {
+    draft: "Drafft",
+    queued: "Yn y ciw",
+    uploading: "Yn uwchlwytho",
+    sent: "Anfonwyd",
+    failed: "Methwyd",
+  },
+  conditions: {
+    good: { name: "Da", description: "Sefydlog, heb arwydd o newid diweddar" },
+    exposed: {
+      name: "Wedi dod i’r golwg",
+      description: "Wedi’i ddatgelu gan y llanw neu wrth i’r tywod symud",
+    },
+    damaged: { name: "Wedi’i ddifrodi", description: "Wedi erydu, wedi torri neu wedi’i symud" },
+    destroyed: { name: "Wedi’i ddinistrio", description: "Ychydig neu ddim sydd ar ôl" },
+  },
+  unidentifiedSpecies: "Rhywogaeth anhysbys",
+  newSite: "Safle newydd",
+  titleWithCount: "{{name}} ×\u00a0{{quantity}}",
+  near: "Ger {{name}}",
+  noLocation: "Dim lleoliad eto",
+  awayFromCoast: "Ymhell o arfordir Cymru",
+  gpsAccuracy: "GPS ±{{accuracyM}}\u00a0m",
+  mapPin: "Pin ar y map",
+  photoCount_zero: "Dim lluniau",
+  photoCount_one: "{{count}} llun",
+  photoCount_two: "{{count}} lun",
+  photoCount_few: "{{count}} llun",
+  photoCount_many: "{{count}} llun",
+  photoCount_other: "{{count}} llun",
+  list: {
+    offline:
+      "Dim signal. Mae eich adroddiadau wedi’u cadw ar y ffôn hwn, a chânt eu hanfon pan ddaw’r signal yn ôl.",
+    unreadable_zero: UNREADABLE_REPORTS,
+    unreadable_one:
+      "Doedd dim modd agor {{count}} adroddiad. Mae ar y ffôn hwn o hyd: ailgychwynnwch yr ap i geisio eto.",
+    unreadable_two: UNREADABLE_REPORTS,
+    unreadable_few: UNREADABLE_REPORTS,
+    unreadable_many: UNREADABLE_REPORTS,
+    unreadable_other: UNREADABLE_REPORTS,
+    emptyTitle: "Dim adroddiadau eto",
+    emptyMessage:
+      "Wedi gweld morlo, planhigyn goresgynnol neu longddrylliad yn y tywod? Mae eich adroddiad yn helpu i warchod yr arfordir, a does dim angen signal i’w greu.",
+    emptyAction: "Creu adroddiad",
+  },
+  upload: {
+    sendingReport: "Yn anfon yr adroddiad…",
+    sendingPhoto: "Yn anfon llun {{number}} o {{total}}…",
+    retryLabel: "Ceisio eto: {{title}}",
+    nextAttempt: "Y cynnig nesaf am {{time}}.",
+    retryOnReconnect: "Byddwn yn ceisio eto pan fydd signal.",
+    noMoreAttempts: "Golygwch yr adroddiad, neu ceisiwch eto.",
+  },
+  uploadErrors: {
+    network: "Doedd dim modd cyrraedd ein gweinydd. Does dim byd wedi’i golli.",
+    timeout: "Cymerodd ormod o amser i’w anfon. Does dim byd wedi’i golli.",
+    invalidResponse:
+      "Rhwystrodd y rhwydwaith hwn yr adroddiad. Ar Wi-Fi, efallai fod angen mewngofnodi.",
+    rateLimited: "Mae ein gweinydd yn brysur. Does dim byd wedi’i golli.",
+    serverError: "Cafodd ein gweinydd broblem. Does dim byd wedi’i golli.",
+    unexpected: "Aeth rhywbeth o’i le wrth anfon. Does dim byd wedi’i golli.",
+    photoMissing:
+      "Dydy un o’r lluniau ddim ar y ffôn hwn mwyach. Dilëwch y llun neu ei ychwanegu eto.",
+    photoInvalid:
+      "Doedd ein gweinydd ddim yn gallu darllen un o’r lluniau. Dilëwch y llun neu ei ychwanegu eto.",
+    photoTooLarge: "Mae un o’r lluniau’n rhy fawr i’w anfon.",
+    refused: "Wnaeth ein gweinydd ddim derbyn yr adroddiad hwn.",
+  },
+  fieldErrors: {
+    locationRequired: "Ychwanegwch leoliad",
+    locationOutsideCoast: "Dewiswch le o fewn {{coastLimitKm}} km i arfordir Cymru",
+    dateInvalid: "Dewiswch ddyddiad ac amser",
+    dateInFuture: "All y dyddiad a’r amser ddim bod yn y dyfodol",
+    dateTooOld: "Rhaid i’r dyddiad fod o fewn y flwyddyn ddiwethaf",
+    countOutOfRange: "Rhowch rif cyfan o {{minCount}} i {{maxCount}}",
+    photoRequired: "Ychwanegwch o leiaf un llun",
+    tooManyPhotos: "Gallwch ychwanegu hyd at {{maxPhotoCount}} llun",
+    photoOrNotesRequired: "Ychwanegwch lun neu ddisgrifiad, er mwyn gallu adnabod y rhywogaeth",
+    notesTooLong: "Cwtogwch y nodiadau i {{maxNotesLength}} nod",
+    nameRequired: "Rhowch eich enw",
+    nameTooLong: "Cwtogwch yr enw i {{maxNameLength}} nod",
+    emailInvalid: "Rhowch gyfeiriad e-bost fel enw@example.com",
+    consentRequired: "Ticiwch y blwch i rannu eich adroddiad",
+    invalid: "Chafodd un o’r manylion mo’i dderbyn",
+  },
+  form: {
+    editTitle: "Golygu adroddiad",
+    draftSaved: "Drafft wedi’i gadw",
+    saveFailed: "Heb ei gadw. Gwnewch le ar eich ffôn a cheisiwch eto.",
+    submit: "Cyflwyno",
+    saveChanges: "Cadw’r newidiadau",
+    deleteDraft: "Dileu’r drafft",
+    discardTitle: "Dileu eich newidiadau?",
+    discardEditMessage: "Bydd yr adroddiad yn aros fel y gwnaethoch ei gyflwyno ddiwethaf.",
+    discardUnsavedMessage: "Doedd dim modd cadw eich newidiadau diweddaraf ar y ffôn hwn.",
+    discard: "Dileu’r newidiadau",
+    keepEditing: "Parhau i olygu",
+    optional: "dewisol",
+    condition: "Cyflwr",
+    notes: "Nodiadau",
+    speciesNotesHint: "Ymddygiad, oedran, cynefin…",
+    siteNotesHint: "Beth sydd i’w weld, ei faint, beth sydd wedi newid, cyflwr y llanw…",
+    siteAdvice:
+      "Peidiwch â chloddio na mynd â dim oddi yno. Os gallai fod yn ffrwydryn, cadwch draw, ffoniwch 999 a gofynnwch am Wylwyr y Glannau.",
+  },
+  subject: {
+    speciesTitle: "Beth welsoch chi?",
+    siteTitle: "Pa safle?",
+    chooseSpecies: "Dewis rhywogaeth",
+    chooseSpeciesHint: "Does dim rhaid bod yn siŵr",
+    chooseSite: "Dewis safle",
+    chooseSiteHint: "Neu rhowch wybod am un newydd",
+    speciesRequired: "Dewiswch rywogaeth, neu “Ddim yn siŵr”",
+    notSure: "Ddim yn siŵr",
+    notSureHint: "Neu ddim ar y rhestr. Ychwanegwch lun neu nodyn.",
+    newSite: "Safle newydd",
+    newSiteHint: "Un sydd ddim yn y canllaw hwn",
+    searchSpecies: "Enw Cymraeg, Saesneg neu wyddonol",
+    searchSites: "Enw’r safle",
+    noResultsTitle: "Dim byd yn cyfateb",
+    noResultsMessage:
+      "Gwiriwch y sillafu, neu dewiswch yr opsiwn cyntaf a rhowch ddisgrifiad yn y nodiadau.",
+    count: "Nifer",
+    decrease: "Un yn llai",
+    increase: "Un yn fwy",
+  },
+  location: {
+    title: "Ble a phryd?",
+    change: "Newid y lleoliad",
+    changeTime: "Newid y dyddiad a’r amser",
+    dateAndTime: "Dyddiad ac amser",
+    useGps: "Defnyddio fy lleoliad",
+    chooseOnMap: "Dewis ar y map",
+    gpsStatuses: {
+      idle: "Defnyddiwch GPS eich ffôn, neu nodwch y man ar y map.",
+      searching: "Yn chwilio am eich lleoliad…",
+      timedOut: "Does dim signal GPS yma. Ceisiwch eto mewn man agored, neu defnyddiwch y map.",
+      unavailable:
+        "All Glannau ddim defnyddio eich lleoliad. Trowch y lleoliad ymlaen, neu defnyddiwch y map.",
+    },
+    pickerTitle: "Tapiwch i osod y pin",
+    pickerMap: "Map i ddewis y lleoliad",
+    pickerHint: "Tapiwch y map i nodi’r man.",
+    pin: "Lleoliad yr adroddiad",
+    confirm: "Dewis y man",
+  },
+  photos: {
+    title: "Lluniau",
+    optionalHint: "dewisol, hyd at {{maxPhotoCount}}",
+    requiredHint: "1 i {{maxPhotoCount}}",
+    siteAdvice:
+      "Tynnwch un llun eang sy’n dangos tirnod, yna’r manylion gyda rhywbeth i ddangos eu maint.",
+    camera: "Camera",
+    library: "Llyfrgell",
+    preparing: "Yn paratoi’r lluniau…",
+    position: "Llun {{number}} o {{total}}",
+    remove: "Dileu’r llun",
+    attachFailed:
+      "Doedd dim modd ychwanegu llun. Rhowch gynnig ar un arall, neu gwnewch le ar eich ffôn.",
+    libraryFailed:
+      "Wnaeth eich llyfrgell luniau ddim agor. Ceisiwch eto, neu defnyddiwch y camera.",
+    cameraDenied:
+      "Does gan Glannau ddim caniatâd i ddefnyddio’r camera. Rhowch ganiatâd yng ngosodiadau’r ffôn, neu dewiswch o’ch llyfrgell.",
+    takenEarlierTitle: "Tynnwyd y llun: {{time}}",
+    takenEarlierMessage: "Os ydych chi yn rhywle arall erbyn hyn, newidiwch y lleoliad hefyd.",
+    usePhotoTime: "Defnyddio’r amser hwn",
+  },
+  camera: {
+    takePhoto: "Tynnu llun",
+    zoomIn: "Chwyddo",
+    zoomOut: "Lleihau",
+    advice: "Chwyddwch y llun a chadwch bellter.",
+    failedTitle: "Dydy’r camera ddim yn gweithio",
+    failedMessage:
+      "Efallai fod ap arall yn ei ddefnyddio. Ceisiwch eto, neu dewiswch o’ch llyfrgell.",
+  },
+  contact: {
+    title: "Eich manylion",
+    name: "Eich enw",
+    email: "Cyfeiriad e-bost",
+    remember: "Cadw fy manylion at y tro nesaf",
+  },
+  consent: {
+    title: "Rhannu eich adroddiad",
+    recipient: "Derbynnydd",
+    localCentre: "Y ganolfan cofnodion amgylcheddol leol",
+    agreement:
+      "Rwy’n cytuno i rannu’r adroddiad hwn, fy enw a’m cyfeiriad e-bost â’r sefydliad hwn.",
+    licence:
+      "Gall gyhoeddi’r cofnod a’r lluniau o dan drwydded CC BY, gyda’ch enw ond byth eich cyfeiriad e-bost.",
+    privacyLink: "Hysbysiad preifatrwydd",
+  },
+  detail: {
+    statusMessages: {
+      draft: "Chaiff y drafft hwn mo’i anfon nes i chi ei gyflwyno.",
+      queued: "Wedi’i gadw ar y ffôn hwn. Caiff ei anfon yn awtomatig pan fydd signal.",
+      sent: "Diolch. Mae eich adroddiad ar ein gweinydd, yn barod i’r sefydliad isod ei gasglu.",
+    },
+    pendingEdit: "Mae gennych newidiadau sydd heb eu cyflwyno.",
+    reviewChanges: "Gweld y newidiadau",
+    locationTitle: "Ble a phryd",
+    reference: "Cyfeirnod",
+    delete: "Dileu’r adroddiad",
+    deleteTitle: "Dileu’r adroddiad hwn?",
+    deleteMessages: {
+      unsent: "Dydy’r adroddiad ddim wedi’i anfon, ac allwch chi mo’i gael yn ôl.",
+      attempted:
+        "Byddwn yn rhoi’r gorau i geisio ei anfon. Bydd unrhyw beth sydd wedi cyrraedd ein gweinydd yn aros yno.",
+      sent: "Dim ond y copi ar eich ffôn gaiff ei ddileu. Caiff yr adroddiad a anfonwyd ei gadw.",
+    },
+    notFoundTitle: "Dydy’r adroddiad ddim yma",
+    notFoundMessage: "Efallai ei fod wedi’i ddileu o’r ffôn hwn.",
+  },
+};

@@ -1,0 +1,91 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/ui/AppText";
+import { Banner } from "@/ui/Banner";
+import { Button } from "@/ui/Button";
+import { DetailScreen } from "@/ui/DetailScreen";
+import { navigateBack } from "@/ui/navigateBack";
+import { Tag, TagList } from "@/ui/Tag";
+import { runUserAction } from "@/ui/toast";
+
+import { confirmDeletion } from "../../confirmations";
+import { useReportTitle } from "../../hooks/useReportTitle";
+import type { Report } from "../../report";
+import { openReportForm } from "../../reportRoutes";
+import { deleteReport, useReports } from "../../reportStore";
+import { ReportNotFound } from "../ReportNotFound";
+import { ReportPicture } from "../ReportPicture";
+import { StatusTag } from "../StatusTag";
+import { ReportFields } from "./ReportFields";
+import { StatusCard } from "./StatusCard";
+
+export function ReportDetailScreen({ localId }: { localId: string }): ReactElement {
+  const { t } = useTranslation();
+  const getTitle = useReportTitle();
+  // Shown while the screen slides away after a deletion, in place of the not-found state.
+  const [deletedReport, setDeletedReport] = useState<Report>();
+  const report = useReports().find((candidate) => candidate.localId === localId) ?? deletedReport;
+  if (report === undefined) return <ReportNotFound />;
+
+  const { status, type, condition } = report;
+  const isEditable = status !== "uploading" && status !== "sent";
+  const openForm = (): void => openReportForm(localId);
+
+  async function deleteAfterConfirmation(shownReport: Report): Promise<void> {
+    if (!(await confirmDeletion(shownReport))) return;
+
+    setDeletedReport(shownReport);
+    await deleteReport(localId);
+    navigateBack();
+  }
+
+  return (
+    <DetailScreen
+      title={getTitle(report)}
+      picture={<ReportPicture report={report} style={styles.picture} />}
+      footer={
+        isEditable && <Button icon="pencil-outline" label={t("common.edit")} onPress={openForm} />
+      }
+    >
+      <View style={styles.heading}>
+        <AppText role="heading" variant="title">
+          {getTitle(report)}
+        </AppText>
+        <TagList>
+          <StatusTag status={status} />
+          <Tag label={t(`reports.types.${type}`)} />
+          {type === "archaeology" && condition && (
+            <Tag label={t(`reports.conditions.${condition}.name`)} />
+          )}
+        </TagList>
+      </View>
+      {report.pendingEdit && (
+        <Banner
+          tone="warning"
+          icon="pencil-outline"
+          message={t("reports.detail.pendingEdit")}
+          action={{ label: t("reports.detail.reviewChanges"), onPress: openForm }}
+        />
+      )}
+      <StatusCard report={report} />
+      <ReportFields report={report} />
+      {status !== "uploading" && (
+        <Button
+          variant="destructive"
+          icon="trash-can-outline"
+          label={t("reports.detail.delete")}
+          onPress={() => runUserAction("delete a report", deleteAfterConfirmation(report))}
+          style={styles.deleteButton}
+        />
+      )}
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { height: 270 },
+  heading: { gap: 10 },
+  deleteButton: { marginTop: 8 },
+});

@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/ui/AppText";
+import { CardList } from "@/ui/Card";
+import { FieldError } from "@/ui/FieldError";
+import { ListRow } from "@/ui/ListRow";
+
+import { RecipientRow } from "../RecipientRow";
+import { Checkbox } from "./Checkbox";
+import { FormSection, type SectionProps } from "./FormSection";
+
+export function ConsentSection({ ref, form }: SectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { values, errors, changeValues } = form;
+  return (
+    <FormSection title={t("reports.consent.title")}>
+      <CardList>
+        <RecipientRow values={values} />
+        <View ref={ref} style={styles.agreement}>
+          <FieldError message={errors.consent} />
+          <Checkbox
+            label={t("reports.consent.agreement")}
+            isChecked={values.consent}
+            isInvalid={errors.consent !== undefined}
+            onChange={(consent) => changeValues({ consent })}
+          />
+          <AppText variant="caption" color="textSecondary">
+            {t("reports.consent.licence")}
+          </AppText>
+        </View>
+        <ListRow
+          icon="shield-lock-outline"
+          title={t("reports.consent.privacyLink")}
+          onPress={() => router.push("/privacy")}
+        />
+      </CardList>
+    </FormSection>
+  );
+}
+
+const styles = StyleSheet.create({ agreement: { gap: 8, padding: 14 } });

@@ -1,0 +1,97 @@
+import { getBoundsAround, WALES_BOUNDS } from "@glannau/core/geo/bounds";
+import { isWithinCoastLimit } from "@glannau/core/geo/coast";
+import type { LatLon } from "@glannau/core/geo/geometry";
+import { type ReactElement, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CoastMap } from "@/basemap/components/CoastMap";
+import type { CoastMapHandle } from "@/basemap/hooks/useMapCamera";
+import type { MapMarker } from "@/services/mapView";
+import { AppText } from "@/ui/AppText";
+import { Button } from "@/ui/Button";
+import { FieldError } from "@/ui/FieldError";
+import { IconButton } from "@/ui/IconButton";
+
+import { getErrorMessage } from "../../errorMessages";
+import { FullScreenModal } from "../FullScreenModal";
+import { LocationText } from "../LocationSummary";
+
+const INITIAL_RADIUS_M = 2000;
+
+/** Below this zoom a fingertip covers over 1 km, so a tap also zooms in for a correction. */
+const MIN_PIN_ZOOM = 12;
+const CORRECTION_ZOOM = 13;
+
+interface LocationPickerProps {
+  /** Where the pin starts. Without it, the map shows the whole coast. */
+  initialPoint: LatLon | undefined;
+  onConfirm: (point: LatLon) => void;
+  onUseGps: () => void;
+  onClose: () => void;
+}
+
+export function LocationPicker({
+  initialPoint,
+  onConfirm,
+  onUseGps,
+  onClose,
+}: LocationPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const mapRef = useRef<CoastMapHandle>(null);
+  const [zoom, setZoom] = useState(MIN_PIN_ZOOM);
+  const [point, setPoint] = useState(
+    initialPoint && isWithinCoastLimit(initialPoint) ? initialPoint : undefined,
+  );
+  const [initialBounds] = useState(point ? getBoundsAround(point, INITIAL_RADIUS_M) : WALES_BOUNDS);
+  const isValid = point !== undefined && isWithinCoastLimit(point);
+  const markers: MapMarker[] = point
+    ? [{ id: "pin", icon: "pin", point, label: t("reports.location.pin") }]
+    : [];
+
+  function movePin(tappedPoint: LatLon): void {
+    setPoint(tappedPoint);
+    if (zoom < MIN_PIN_ZOOM && isWithinCoastLimit(tappedPoint))
+      mapRef.current?.centerOn(tappedPoint, CORRECTION_ZOOM);
+  }
+
+  const footer = (
+    <>
+      <View aria-live="polite" style={styles.summary}>
+        {point === undefined && <AppText>{t("reports.location.pickerHint")}</AppText>}
+        {point && !isValid && <FieldError message={getErrorMessage("locationOutsideCoast", t)} />}
+        {isValid && <LocationText lat={point.lat} lon={point.lon} />}
+      </View>
+      <Button
+        label={t("reports.location.confirm")}
+        isDisabled={!isValid}
+        onPress={() => point && onConfirm(point)}
+      />
+    </>
+  );
+
+  return (
+    <FullScreenModal title={t("reports.location.pickerTitle")} onClose={onClose} footer={footer}>
+      <CoastMap
+        ref={mapRef}
+        initialBounds={initialBounds}
+        accessibilityLabel={t("reports.location.pickerMap")}
+        markers={markers}
+        onPress={movePin}
+        onCameraChange={(camera) => setZoom(camera.zoom)}
+      />
+      <IconButton
+        variant="floating"
+        icon="crosshairs-gps"
+        label={t("reports.location.useGps")}
+        onPress={onUseGps}
+        style={styles.gpsButton}
+      />
+    </FullScreenModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { minHeight: 44, justifyContent: "center" },
+  gpsButton: { position: "absolute", top: 12, right: 12 },
+});
