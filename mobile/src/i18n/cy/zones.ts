@@ -2,6 +2,7 @@ import type { zones as english } from "../en/zones";
 import type { WelshStrings } from "../welshStrings";
 
 export const zones: WelshStrings<typeof english> = {
+  title: "Parth",
   types: {
     seabirdNesting: {
       name: "Adar môr yn nythu",
@@ -99,6 +100,11 @@ export const zones: WelshStrings<typeof english> = {
   protectedSpecies: "Bywyd gwyllt a warchodir",
   readCode: "Darllen y cod: {{title}}",
   indicative: "Ffin ddangosol. Nid ar gyfer mordwyo.",
-  outline: "Map o’r ffin ddangosol: {{name}}",
+  outline: "Map o ffin ddangosol y parth",
+  locationOff: {
+    title: "Mae lleoliad i ffwrdd",
+    message:
+      "Trowch leoliad ymlaen ar gyfer Glannau yng ngosodiadau eich ffôn i weld ble rydych chi.",
+  },
   showOnMap: "Dangos ar y map",
 };

@@ -1,4 +1,5 @@
 export const zones = {
+  title: "Zone",
   types: {
     seabirdNesting: {
       name: "Seabirds nesting",
@@ -96,6 +97,10 @@ export const zones = {
   protectedSpecies: "Wildlife it protects",
   readCode: "Read the code: {{title}}",
   indicative: "Indicative boundary. Not for navigation.",
-  outline: "Map of the indicative boundary: {{name}}",
+  outline: "Map of the zone’s indicative boundary",
+  locationOff: {
+    title: "Location is off",
+    message: "Turn on location for Glannau in your phone’s settings to see your position.",
+  },
   showOnMap: "Show on the map",
 };

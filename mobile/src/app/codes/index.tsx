@@ -1,0 +1,1 @@
+export { CodeListScreen as default } from "@/codes/components/CodeListScreen";

@@ -1,0 +1,1 @@
+export { WhoToCallScreen as default } from "@/codes/components/WhoToCallScreen";

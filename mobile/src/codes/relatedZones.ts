@@ -1,0 +1,19 @@
+import type { Code } from "@glannau/core/content/code";
+import { type Zone, ZONE_TYPES, type ZoneType } from "@glannau/core/content/zone";
+
+interface ZoneGroup {
+  type: ZoneType;
+  zones: Zone[];
+}
+
+/** Returns the zones that link to `code` or that it names by type or id, in non-empty groups by type. */
+export function groupRelatedZones(code: Code, zones: readonly Zone[]): ZoneGroup[] {
+  const relatedZones = zones.filter(
+    ({ id, type, codeId }) =>
+      codeId === code.id || code.zoneTypes.includes(type) || code.zoneIds.includes(id),
+  );
+  return ZONE_TYPES.map((type) => ({
+    type,
+    zones: relatedZones.filter((zone) => zone.type === type),
+  })).filter((group) => group.zones.length > 0);
+}

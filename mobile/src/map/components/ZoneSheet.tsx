@@ -1,0 +1,55 @@
+import type { Zone } from "@glannau/core/content/zone";
+import { useBottomSheet } from "@gorhom/bottom-sheet";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { EmptyState } from "@/ui/EmptyState";
+import { IconButton } from "@/ui/IconButton";
+import { Sheet } from "@/ui/Sheet";
+import { ZoneDetail } from "@/zones/components/ZoneDetail";
+
+import { useZoneSheetHeightFraction } from "../hooks/useMapPadding";
+
+function CloseButton(): ReactElement {
+  const { t } = useTranslation();
+  const { close } = useBottomSheet();
+  return (
+    <IconButton
+      icon="close"
+      label={t("common.close")}
+      onPress={() => close()}
+      style={styles.closeButton}
+    />
+  );
+}
+
+interface ZoneSheetProps {
+  /** Undefined if a link names a zone that is not in the guide. */
+  zone: Zone | undefined;
+  onClose: () => void;
+}
+
+/** Zone Detail in a sheet with no backdrop, so that the map above it stays usable. */
+export function ZoneSheet({ zone, onClose }: ZoneSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const heightFraction = useZoneSheetHeightFraction();
+  return (
+    <Sheet hasBackdrop={false} maxHeightFraction={heightFraction} onClose={onClose}>
+      {zone ? (
+        <ZoneDetail zone={zone} headerAction={<CloseButton />} />
+      ) : (
+        <EmptyState
+          icon="map-marker-question-outline"
+          title={t("map.zoneNotFound")}
+          message={t("common.notFound.message")}
+          action={{ label: t("common.close"), onPress: onClose }}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  closeButton: { alignSelf: "flex-start", marginHorizontal: -10 },
+});

@@ -1,0 +1,61 @@
+import { getBoundsAround, WALES_BOUNDS } from "@glannau/core/geo/bounds";
+import { isWithinCoastLimit } from "@glannau/core/geo/coast";
+import type { Bounds, LatLon } from "@glannau/core/geo/geometry";
+import { type RefObject, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { CoastMapHandle } from "@/basemap/hooks/useMapCamera";
+import { getLatestFix } from "@/location/locationStore";
+import { showToast } from "@/ui/toast";
+import { ensureLocationAccess } from "@/zones/ensureLocationAccess";
+import { getZoneIndex } from "@/zones/zoneIndex";
+
+/** About an hour's paddling at 3 knots. */
+const USER_VIEW_RADIUS_M = 6000;
+
+export interface UserCentering {
+  initialBounds: Bounds;
+  /** Completes a centring that is waiting for a fix, and otherwise does nothing. */
+  handleFix: (fix: LatLon) => void;
+  /** Stops a late fix from moving a map that the user is already using. */
+  cancelCentering: () => void;
+  centerOnUser: () => Promise<void>;
+}
+
+/** Returns the bounds round `position`, or undefined if it is neither near the Welsh coast nor in a zone. */
+function getUserBounds(position: LatLon | undefined): Bounds | undefined {
+  if (position === undefined) return undefined;
+  const isNearCoast =
+    isWithinCoastLimit(position) || getZoneIndex().findContaining(position).length > 0;
+  return isNearCoast ? getBoundsAround(position, USER_VIEW_RADIUS_M) : undefined;
+}
+
+/** Centres the map on the user when it opens and on request, waiting for a fix if there is none. */
+export function useUserCentering(mapRef: RefObject<CoastMapHandle | null>): UserCentering {
+  const { t } = useTranslation();
+  const [openingBounds] = useState(() => getUserBounds(getLatestFix()));
+  const pendingReasonRef = useRef<"opening" | "request" | null>(openingBounds ? null : "opening");
+
+  function cancelCentering(): void {
+    pendingReasonRef.current = null;
+  }
+
+  function handleFix(fix: LatLon): void {
+    if (pendingReasonRef.current === null) return;
+    const bounds = getUserBounds(fix);
+    if (!bounds && pendingReasonRef.current === "request")
+      showToast(t("map.locate.farAway"), "info");
+    mapRef.current?.fitBounds(bounds ?? WALES_BOUNDS);
+    cancelCentering();
+  }
+
+  async function centerOnUser(): Promise<void> {
+    if (!(await ensureLocationAccess())) return;
+    pendingReasonRef.current = "request";
+    const fix = getLatestFix();
+    if (fix) handleFix(fix);
+    else showToast(t("map.locate.waiting"), "info");
+  }
+
+  return { initialBounds: openingBounds ?? WALES_BOUNDS, handleFix, cancelCentering, centerOnUser };
+}

@@ -1,0 +1,144 @@
+import { isPointInBounds } from "@glannau/core/geo/bounds";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { Polygon } from "react-native-maps";
+
+import { setLatestFix } from "@/location/locationStore";
+import { resetMapLayers, setLayerVisibility } from "@/map/mapLayersStore";
+import { NativeMapView } from "@/native/NativeMapView";
+import { resetPlanningDate, setPlanningDate } from "@/zones/planningDate";
+
+import { renderApp } from "../support/renderApp";
+import { installTestServices } from "../support/services";
+
+jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
+
+const MARLOES = { lat: 51.7305, lon: -5.1955 };
+const LLANDUDNO = { lat: 53.32, lon: -3.83 };
+const LONDON = { lat: 51.5, lon: -0.12 };
+
+let services;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date("2027-09-11T08:41:00Z") });
+  services = installTestServices();
+  setLatestFix(undefined);
+  await Promise.all([resetMapLayers(), resetPlanningDate()]);
+});
+
+function findPolygon(zoneId) {
+  return services.MapView.getProps().polygons.find(({ id }) => id === zoneId);
+}
+
+function getVisiblePoints() {
+  const { initialBounds: cameraBounds } = services.MapView.getProps();
+  return [MARLOES, LLANDUDNO, LONDON].filter((point) => isPointInBounds(point, cameraBounds));
+}
+
+function emitFix(point) {
+  return act(async () => {
+    jest.advanceTimersByTime(5000);
+    services.location.emitFix(point);
+  });
+}
+
+it("acceptance check 4: draws the zones and says that alerts are off when location is denied", async () => {
+  services.location.setPermission({ access: "denied" });
+  await renderApp("/map");
+
+  expect(await screen.findByText(/alerts are off/i)).toBeOnTheScreen();
+  expect(findPolygon("marloes-seals")).toMatchObject({ fillColor: "#7A4BB047" });
+  expect(getVisiblePoints()).toEqual([MARLOES, LLANDUDNO]);
+});
+
+describe("the camera", () => {
+  it("moves to the first fix if it is near the Welsh coast", async () => {
+    await renderApp("/map");
+
+    await emitFix(MARLOES);
+
+    expect(getVisiblePoints()).toEqual([MARLOES]);
+  });
+
+  it("stays on the whole coast if the first fix is in London", async () => {
+    await renderApp("/map");
+
+    await emitFix(LONDON);
+
+    expect(getVisiblePoints()).toEqual([MARLOES, LLANDUDNO]);
+  });
+
+  it("ignores a first fix that arrives after the user has panned", async () => {
+    await renderApp("/map");
+    services.MapView.getProps().onPan();
+
+    await emitFix(MARLOES);
+
+    expect(getVisiblePoints()).toEqual([MARLOES, LLANDUDNO]);
+  });
+
+  it("stays on a linked position when a fix arrives", async () => {
+    await renderApp("/map?lat=53.32&lon=-3.83");
+
+    await emitFix(MARLOES);
+
+    expect(getVisiblePoints()).toEqual([LLANDUDNO]);
+  });
+
+  it("moves to the next fix after a press of the locate button", async () => {
+    await renderApp("/map?lat=53.32&lon=-3.83");
+    await act(async () => fireEvent.press(screen.getByLabelText("Show my position")));
+
+    await emitFix(MARLOES);
+
+    expect(getVisiblePoints()).toEqual([MARLOES]);
+  });
+});
+
+describe("the planning date", () => {
+  it("fills only the zones that are in season on the chosen day", async () => {
+    await renderApp("/map");
+    fireEvent.press(screen.getByLabelText("Today, 11 Sep. Change the planning date"));
+
+    await act(async () =>
+      services.DatePicker.mock.lastCall[0].onConfirm(new Date("2028-05-06T11:00:00Z")),
+    );
+
+    expect(findPolygon("skomer-wick").fillColor).toBe("#A85A0047");
+    expect(findPolygon("marloes-seals").fillColor).toBe("#7A4BB000");
+  });
+
+  it("returns to today once the stored day has passed", async () => {
+    await setPlanningDate(new Date("2027-09-10T11:00:00Z"));
+
+    await renderApp("/map");
+
+    expect(screen.getByText("Today, 11 Sep")).toBeOnTheScreen();
+  });
+});
+
+it("draws a linked zone although its type is hidden", async () => {
+  await setLayerVisibility("seal", false);
+
+  await renderApp("/map?zoneId=marloes-seals");
+
+  expect(findPolygon("marloes-seals")).toBeDefined();
+  expect(findPolygon("skomer-seals")).toBeUndefined();
+});
+
+it("re-renders no native zone polygon on a GPS fix", async () => {
+  services = installTestServices({ MapView: NativeMapView });
+  const renderPolygon = jest.spyOn(Polygon.prototype, "render");
+  await renderApp("/map");
+  fireEvent(screen.getByLabelText("Map of the Welsh coast and its zones"), "mapReady");
+  expect(renderPolygon).toHaveBeenCalled();
+  renderPolygon.mockClear();
+
+  await emitFix(MARLOES);
+  await emitFix({ lat: 51.7306, lon: -5.1956 });
+
+  expect(screen.UNSAFE_getAllByProps({ identifier: "user-position" })[0].props.coordinate).toEqual({
+    latitude: 51.7306,
+    longitude: -5.1956,
+  });
+  expect(renderPolygon).not.toHaveBeenCalled();
+});
