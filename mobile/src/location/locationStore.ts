@@ -22,7 +22,8 @@ export function getLocationPermission(): Readonly<LocationPermission> {
 }
 
 export function useLocationPermission(): LocationPermission {
-  return useSnapshot(permission);
+  const { access, isPrecise, areServicesOn } = useSnapshot(permission);
+  return { access, isPrecise, areServicesOn };
 }
 
 export function onLocationPermissionChange(listener: () => void): Unsubscribe {

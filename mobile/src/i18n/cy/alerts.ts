@@ -5,7 +5,7 @@ import type { WelshStrings } from "../welshStrings";
 export const alerts: WelshStrings<typeof english> = {
   notNow: "Nid nawr",
   dismiss: "Cau’r neges hon",
-  alsoHere: "Yma hefyd: {{types}}",
+  additionalZone: "Hefyd: {{type}}. {{action}}",
   channels: {
     zoneAlerts: "Rhybuddion parthau",
     tripStatus: "Statws y daith",
@@ -74,11 +74,9 @@ export const alerts: WelshStrings<typeof english> = {
   settings: {
     title: "Rhybuddion parthau",
     subtitle: "Pan fyddwch yn cyrraedd parth sydd yn ei dymor",
-    zoneTypes: "Mathau o barthau",
-    zoneTypesSummary: "{{enabledCount}} o {{totalCount}} ymlaen",
     delayNote:
       "Pan fydd yr ap ar gau, gall rhybuddion fod funudau’n hwyr, ac efallai na ddônt o gwbl ar y môr. Ar y dŵr, cychwynnwch daith o’r map.",
-    lastCheck: "Gwiriwyd y lleoliad ddiwethaf: {{date}}, {{time}}",
-    neverChecked: "Heb wirio’r lleoliad eto",
+    lastCheck: "Gwiriad lleoliad diwethaf",
+    neverChecked: "Dim eto",
   },
 };

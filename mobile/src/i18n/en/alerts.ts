@@ -1,7 +1,7 @@
 export const alerts = {
   notNow: "Not now",
   dismiss: "Dismiss this message",
-  alsoHere: "Also here: {{types}}",
+  additionalZone: "Also: {{type}}. {{action}}",
   channels: {
     zoneAlerts: "Zone alerts",
     tripStatus: "Trip status",
@@ -68,11 +68,9 @@ export const alerts = {
   settings: {
     title: "Zone alerts",
     subtitle: "When you enter a zone that’s in season",
-    zoneTypes: "Zone types",
-    zoneTypesSummary: "{{enabledCount}} of {{totalCount}} on",
     delayNote:
       "With the app closed, alerts may be minutes late and may not arrive at sea. On the water, start a trip from the map.",
-    lastCheck: "Position last checked: {{date}}, {{time}}",
-    neverChecked: "Position not checked yet",
+    lastCheck: "Position last checked",
+    neverChecked: "Not yet",
   },
 };

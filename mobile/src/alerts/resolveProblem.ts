@@ -1,0 +1,35 @@
+import { i18n } from "@/i18n/i18n";
+import { isLocationAvailable, requestLocationAccess } from "@/location/locationStore";
+import { registerPushChannel } from "@/notices/noticeStore";
+import { getServices } from "@/services/services";
+
+import { requestNotificationAccess } from "./notificationAccess";
+import type { PermissionProblem } from "./permissionProblem";
+
+/** Each resolves to true if it has solved its problem without leaving the app. */
+const IN_APP_REQUESTS: Partial<Record<PermissionProblem, () => Promise<boolean>>> = {
+  locationDenied: async () => isLocationAvailable(await requestLocationAccess("whileUsing")),
+  approximateOnly: async () => (await requestLocationAccess("whileUsing")).isPrecise,
+  whileUsingOnly: async () => (await requestLocationAccess("always")).access === "always",
+  notificationsRefused: requestNotificationAccess,
+  pushFailed: registerPushChannel,
+};
+
+/**
+ * Asks the OS for what `problem` lacks. The OS may refuse without showing a dialog, so a refusal is
+ * followed by directions and a link to the system settings.
+ */
+export async function resolveProblem(problem: PermissionProblem): Promise<void> {
+  if (await IN_APP_REQUESTS[problem]?.()) return;
+
+  const { dialogs, location } = getServices();
+  const isConfirmed = await dialogs.requestConfirmation({
+    title: i18n.t(`alerts.problems.${problem}.title`),
+    message: i18n.t(`alerts.problems.${problem}.instructions`),
+    confirmLabel: i18n.t("common.openSettings"),
+    cancelLabel: i18n.t("alerts.notNow"),
+  });
+  if (!isConfirmed) return;
+  if (problem === "servicesOff") await location.openServicesSettings();
+  else await dialogs.openSystemSettings();
+}

@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ProblemBanner } from "@/alerts/components/ProblemBanner";
+import { AppText } from "@/ui/AppText";
+import { Banner } from "@/ui/Banner";
+import { Button } from "@/ui/Button";
+import { Icon, type IconName } from "@/ui/Icon";
+import { Sheet } from "@/ui/Sheet";
+import { runUserAction } from "@/ui/toast";
+
+import { useTripProblem } from "../hooks/useTripProblem";
+import { MAX_TRIP_HOURS } from "../trip";
+import { startTrip } from "../tripStore";
+import { AlertsOffBanner } from "./AlertsOffBanner";
+
+function FeatureRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.feature}>
+      <Icon name={icon} />
+      <AppText style={styles.featureText}>{text}</AppText>
+    </View>
+  );
+}
+
+interface StartTripSheetProps {
+  routeId?: string;
+  title?: string;
+  /** Called once the trip is running. The parent then unmounts the sheet. */
+  onStarted: () => void;
+  onClose: () => void;
+}
+
+export function StartTripSheet({
+  routeId,
+  title,
+  onStarted,
+  onClose,
+}: StartTripSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const problem = useTripProblem();
+  const [isStarting, setIsStarting] = useState(false);
+  const [wasRefused, setWasRefused] = useState(false);
+
+  function handleStartPress(): void {
+    setIsStarting(true);
+    const start = startTrip({ routeId })
+      .then((isStarted) => (isStarted ? onStarted() : setWasRefused(true)))
+      .finally(() => setIsStarting(false));
+    runUserAction("start a trip", start);
+  }
+
+  return (
+    <Sheet title={title ?? t("trips.startSheet.title")} onClose={onClose}>
+      <FeatureRow icon="bell-ring-outline" text={t("trips.startSheet.warnings")} />
+      <FeatureRow icon="cellphone-lock" text={t("trips.startSheet.locked")} />
+      <Banner
+        icon="battery-alert-variant-outline"
+        title={t("common.batteryWarning")}
+        message={t("trips.startSheet.expiry", { hours: MAX_TRIP_HOURS })}
+      />
+      <AlertsOffBanner />
+      {wasRefused && problem && <ProblemBanner problem={problem} />}
+      <Button
+        icon="play"
+        label={t("trips.startSheet.confirm")}
+        isBusy={isStarting}
+        onPress={handleStartPress}
+      />
+      <AppText variant="caption" color="textSecondary" style={styles.disclaimer}>
+        {t("trips.startSheet.notForNavigation")}
+      </AppText>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  feature: { flexDirection: "row", gap: 12 },
+  featureText: { flex: 1 },
+  disclaimer: { textAlign: "center" },
+});

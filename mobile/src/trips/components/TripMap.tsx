@@ -1,0 +1,95 @@
+import { getBoundsAround, WALES_BOUNDS } from "@glannau/core/geo/bounds";
+import type { Bounds } from "@glannau/core/geo/geometry";
+import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { CoastMap } from "@/basemap/components/CoastMap";
+import type { CoastMapHandle } from "@/basemap/hooks/useMapCamera";
+import { useContent } from "@/content/contentStore";
+import type { MapLine, MapMarker } from "@/services/mapView";
+import { IconButton } from "@/ui/IconButton";
+import { navigateBack } from "@/ui/navigateBack";
+import { radii, useTheme } from "@/ui/theme";
+import { useToday } from "@/ui/useNow";
+import { createZonePolygons } from "@/zones/zoneOverlays";
+
+import type { TripStatus } from "../tripStatus";
+
+const INITIAL_VIEW_RADIUS_M = 1500;
+const FOLLOW_ZOOM = 13;
+/** Clears the panel's rounded top and the map's credit. */
+const CONTROL_BOTTOM = radii.sheet + 28;
+
+export interface TripMapContent {
+  lines?: readonly MapLine[];
+  markers?: readonly MapMarker[];
+  /** What the map shows until there is a fix. */
+  initialBounds?: Bounds;
+}
+
+interface TripMapProps extends TripMapContent {
+  status: TripStatus;
+  /** The height that the status cards cover. */
+  topInset: number;
+}
+
+/** Fills its parent, and follows the user until they drag it. */
+export function TripMap({
+  status: { motion, signal },
+  topInset,
+  initialBounds = WALES_BOUNDS,
+  ...overlays
+}: TripMapProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const today = useToday();
+  const { zones } = useContent();
+  const mapRef = useRef<CoastMapHandle>(null);
+  const hasZoomedRef = useRef(false);
+  const [isFollowing, setIsFollowing] = useState(true);
+  // A fix must not re-render the polygons.
+  const polygons = useMemo(() => createZonePolygons(zones, today, theme), [zones, today, theme]);
+
+  const { lat, lon } = signal === "good" && isFollowing ? motion : {};
+  useEffect(() => {
+    if (lat === undefined || lon === undefined) return;
+    mapRef.current?.centerOn({ lat, lon }, hasZoomedRef.current ? undefined : FOLLOW_ZOOM);
+    hasZoomedRef.current = true;
+  }, [lat, lon, topInset]);
+
+  return (
+    <>
+      <CoastMap
+        ref={mapRef}
+        accessibilityLabel={t("trips.mapLabel")}
+        initialBounds={motion ? getBoundsAround(motion, INITIAL_VIEW_RADIUS_M) : initialBounds}
+        polygons={polygons}
+        userPosition={motion && { point: motion, headingDeg: motion.courseDeg }}
+        padding={{ top: topInset, bottom: radii.sheet }}
+        onPan={() => setIsFollowing(false)}
+        style={StyleSheet.absoluteFill}
+        {...overlays}
+      />
+      <IconButton
+        variant="floating"
+        icon="chevron-left"
+        label={t("trips.minimise")}
+        onPress={navigateBack}
+        style={styles.backButton}
+      />
+      <IconButton
+        variant="floating"
+        icon={isFollowing ? "crosshairs-gps" : "crosshairs"}
+        label={t("trips.recentre")}
+        onPress={() => setIsFollowing(true)}
+        style={styles.followButton}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  backButton: { position: "absolute", left: 16, bottom: CONTROL_BOTTOM },
+  followButton: { position: "absolute", right: 16, bottom: CONTROL_BOTTOM },
+});
