@@ -8,6 +8,7 @@ import Fastify, { type FastifyInstance } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
 import { centreRoutes } from "./centres/routes";
+import { editorContentRoutes } from "./content/editorRoutes";
 import { contentRoutes } from "./content/routes";
 import { type Database, openDatabase } from "./database/database";
 import { migrateDatabase } from "./database/migrate";
@@ -17,6 +18,8 @@ import { DEFAULT_RATE_LIMIT_PER_MINUTE } from "./http/limits";
 import { createLoggingOptions, type LogStream } from "./http/logging";
 import { OPEN_API_OPTIONS } from "./http/openApi";
 import { systemRoutes } from "./http/routes";
+import { HELMET_OPTIONS } from "./http/securityHeaders";
+import { mediaRoutes } from "./media/routes";
 import { noticeRoutes } from "./notices/routes";
 import { recordRoutes } from "./records/routes";
 import { reportRoutes } from "./reports/routes";
@@ -36,6 +39,8 @@ const ROUTE_PLUGINS = [
   centreRoutes,
   recordRoutes,
   contentRoutes,
+  editorContentRoutes,
+  mediaRoutes,
   noticeRoutes,
 ];
 
@@ -82,12 +87,17 @@ export async function createServer({
     throw new HttpError(404, "notFound", "No route matches the method and path");
   });
 
-  await server.register(helmet, { crossOriginResourcePolicy: { policy: "cross-origin" } });
+  await server.register(helmet, HELMET_OPTIONS);
   await server.register(compress, { globalDecompression: false });
   await server.register(rateLimit, {
     global: false,
     max: rateLimitPerMinute,
     timeWindow: MINUTE_MS,
+    addHeadersOnExceeding: {
+      "x-ratelimit-limit": false,
+      "x-ratelimit-remaining": false,
+      "x-ratelimit-reset": false,
+    },
     allowList: (request) => request.url === "/health",
   });
   // The plugin's global mode runs after a route's token guard, so it would not count refusals.

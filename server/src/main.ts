@@ -4,6 +4,7 @@ import type { FastifyInstance } from "fastify";
 import { createServer } from "./createServer";
 import { describeError } from "./database/describeError";
 import { parseEnvironment, serverEnvironmentSchema } from "./environment";
+import { createStdoutLogStream } from "./http/logging";
 
 /** Shorter than the 30 s after which common process managers send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
@@ -27,7 +28,7 @@ async function startServer(): Promise<void> {
     databaseUrl: environment.DATABASE_URL,
     trustProxy: environment.TRUST_PROXY,
     rateLimitPerMinute: environment.RATE_LIMIT_PER_MINUTE,
-    logStream: process.stdout,
+    logStream: createStdoutLogStream(),
   });
   for (const signal of ["SIGINT", "SIGTERM"] as const) {
     process.on(signal, () => void shutDown(server, signal));

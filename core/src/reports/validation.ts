@@ -19,7 +19,8 @@ interface ReportRule {
   isValid: (report: ReportFields) => boolean;
 }
 
-function getEarliestObservationMs(now: Date): number {
+/** Returns the earliest `observedAt` that the form accepts at `now`, in epoch milliseconds. */
+export function getEarliestObservationMs(now: Date): number {
   return new Date(now).setUTCFullYear(now.getUTCFullYear() - MAX_REPORT_AGE_YEARS);
 }
 

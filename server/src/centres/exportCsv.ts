@@ -6,7 +6,8 @@ import { type CentreReport, toCentreReport } from "./centreReport";
 import type { CsvFormat } from "./csvFormats";
 import { type FeedFilter, readFeedRows } from "./feed";
 
-const BATCH_SIZE = 250;
+/** Small enough for a batch to be collected before V8 promotes it to the old generation. */
+const BATCH_SIZE = 50;
 
 const CELL_OPTIONS = {
   record_delimiter: "windows",
@@ -35,15 +36,13 @@ export async function* readReportBatches(
 export async function* generateCsv(
   batches: AsyncIterable<CentreReport[]>,
   format: CsvFormat,
-): AsyncGenerator<Buffer> {
+): AsyncGenerator<string> {
   const columns = Object.values(format.columns);
-  yield Buffer.from(
-    stringify([Object.keys(format.columns)], { ...CELL_OPTIONS, bom: format.hasByteOrderMark }),
-  );
+  yield stringify([Object.keys(format.columns)], { ...CELL_OPTIONS, bom: format.hasByteOrderMark });
   for await (const batch of batches) {
     const rows = batch
       .filter(format.isIncluded)
       .map((report) => columns.map((getValue) => getValue(report)));
-    yield Buffer.from(stringify(rows, CELL_OPTIONS));
+    yield stringify(rows, CELL_OPTIONS);
   }
 }

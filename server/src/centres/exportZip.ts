@@ -16,7 +16,7 @@ const MAX_ZIP_ENTRY_COUNT = 2 ** 16 - 1;
 
 interface ZipEntry {
   file: ZipDeflate | ZipPassThrough;
-  chunks: AsyncIterable<Buffer> | Iterable<Buffer>;
+  chunks: AsyncIterable<string> | Iterable<Buffer>;
 }
 
 interface ExportSummary {
@@ -43,7 +43,7 @@ async function* generateZip(entries: AsyncIterable<ZipEntry>): AsyncGenerator<Ui
     entryCount += 1;
     zip.add(file);
     for await (const chunk of chunks) {
-      file.push(chunk);
+      file.push(Buffer.from(chunk));
       yield* pendingChunks.splice(0);
     }
     file.push(new Uint8Array(), true);

@@ -72,7 +72,7 @@ export const centreRoutes: RoutePlugin = async (server, { database, getNow }) =>
         .type("text/csv; charset=utf-8")
         .header("content-disposition", `attachment; filename="${CSV_FORMATS[format].fileName}"`)
         .header("x-next-cursor", lastPosition)
-        .send(Readable.from(chunks, { objectMode: false }));
+        .send(Readable.from(chunks, { highWaterMark: 1 }));
     }
 
     const rows = await readFeedRows(database, filter, limit);

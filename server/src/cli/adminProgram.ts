@@ -17,7 +17,7 @@ import { assignFeedPositions } from "../centres/feed";
 import { getPublishedContent } from "../content/publishedContent";
 import { parseDateCell } from "../csv/cellValues";
 import type { Database } from "../database/database";
-import { eraseContactDetails } from "../reports/reportQueries";
+import { eraseContactDetails } from "../reports/eraseContactDetails";
 
 const COLUMN_WIDTH = 11;
 

@@ -12,6 +12,21 @@ export interface LogStream {
   write: (line: string) => void;
 }
 
+/** Returns standard output, with the lines of each event-loop turn sent in one system call. */
+export function createStdoutLogStream(): LogStream {
+  const flushLines = (): void => process.stdout.uncork();
+  process.on("exit", flushLines);
+  return {
+    write(line) {
+      if (process.stdout.writableCorked === 0) {
+        process.stdout.cork();
+        setImmediate(flushLines);
+      }
+      process.stdout.write(line);
+    },
+  };
+}
+
 /** Writes one line for each request, when it ends. */
 class RequestLogController extends LogController {
   override incomingRequest(): void {}

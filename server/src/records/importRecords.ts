@@ -79,6 +79,8 @@ export function importRecords(
       summary.recordCount += records.length;
       for (const { scientificName } of records) summary.scientificNames.add(scientificName);
     }
+    // With stale statistics the planner sorts every record of a square instead of using the index.
+    await transaction.execute(sql`analyze centre_records`);
     return summary;
   });
 }

@@ -5,18 +5,16 @@ import {
   reportRequestSchema,
   reportResponseSchema,
 } from "@glannau/core/reports/report";
-import { findRecordsCentreId } from "@glannau/core/reports/routing";
 import { createServerReportSchema } from "@glannau/core/reports/validation";
 import { z } from "zod";
 
-import { getPublishedContent } from "../content/publishedContent";
 import { HttpError } from "../http/httpError";
 import type { RoutePlugin } from "../http/routePlugin";
 import { encodePhotos } from "./encodePhotos";
 import { extractReportJson, MULTIPART_OPTIONS, readParts } from "./multipart";
-import { getDeclaredPhotoIds, savePhotos } from "./photoQueries";
+import { deleteUndeclaredPhotos, getDeclaredPhotoIds, savePhotos } from "./photoQueries";
 import { createReportError } from "./reportError";
-import { prepareSaveReport } from "./reportQueries";
+import { createReportSaver } from "./saveReport";
 
 const submitReportSchema = {
   summary: "Submit a report, or a new revision of one",
@@ -36,28 +34,19 @@ const uploadPhotosSchema = {
 
 export const reportRoutes: RoutePlugin = async (server, { database, getNow }) => {
   const reportSchema = createServerReportSchema(getNow);
-  const saveReport = prepareSaveReport(database);
+  const saveReport = createReportSaver(database);
   await server.register(multipart, MULTIPART_OPTIONS);
 
-  server.post("/reports", { schema: submitReportSchema }, async (request) => {
+  server.post("/reports", { schema: submitReportSchema, compress: false }, async (request) => {
     const parts = request.isMultipart() ? await readParts(request) : undefined;
     const { data: report, error } = reportSchema.safeParse(
       parts ? extractReportJson(parts) : request.body,
     );
     if (error) throw createReportError(getReportFieldErrors(error.issues));
 
-    const { areas } = await getPublishedContent(database);
-    const recordsCentreId = findRecordsCentreId(report, areas);
-    if (recordsCentreId === undefined) {
-      throw new HttpError(
-        503,
-        "unavailable",
-        "The report cannot be routed until an editor publishes Areas",
-      );
-    }
-
     const photos = parts ? await encodePhotos(parts, report.photoIds) : [];
-    const serverId = await saveReport({ ...report, recordsCentreId, receivedAt: getNow() });
+    const serverId = await saveReport(report, getNow());
+    if (report.revision > 1) await deleteUndeclaredPhotos(database, serverId);
     await savePhotos(database, serverId, photos);
     return { serverId };
   });

@@ -1,7 +1,7 @@
-import { beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { beforeEach, describe, expect, it } from "vitest";
 
 import { reports } from "../../src/reports/tables";
-import { publishReportContent } from "../support/reportContent";
+import { createRectangle, publishReportContent } from "../support/reportContent";
 import { createReport, getTestNow, postReport } from "../support/reportFixtures";
 import { useTestServer } from "../support/testServer";
 
@@ -23,7 +23,7 @@ describe("POST /reports before any content is published", () => {
 });
 
 describe("POST /reports", () => {
-  beforeAll(() => publishReportContent(api.database));
+  beforeEach(() => publishReportContent(api.database));
 
   it("stores the report and returns its serverId", async () => {
     const report = createReport({ notes: "Pup's mother'); DROP TABLE reports; --" });
@@ -47,6 +47,19 @@ describe("POST /reports", () => {
     await postReport(api.server, createReport(overrides));
 
     expect(await listReports()).toMatchObject([{ recordsCentreId: expectedCentreId }]);
+  });
+
+  it("routes by Areas that another instance has just published", async () => {
+    await postReport(api.server, createReport());
+    await api.clearTables(reports);
+    const areas = [
+      { id: "wales", recordsCentreId: "cofnod", polygon: createRectangle(-6, 51, -2, 54) },
+    ];
+    await publishReportContent((await api.createInstance()).database, { areas });
+
+    await postReport(api.server, createReport());
+
+    expect(await listReports()).toMatchObject([{ recordsCentreId: "cofnod" }]);
   });
 
   it("ignores a recordsCentreId sent by the client", async () => {

@@ -63,6 +63,14 @@ export async function createDevDatabaseIfMissing(): Promise<void> {
   if (matchCount === 0) await runMaintenanceQuery(`create database ${escapeIdentifier(name)}`);
 }
 
+/** Ends the current role's connections to the database `name`. */
+export async function terminateConnections(name: string): Promise<void> {
+  await runMaintenanceQuery(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user",
+    [name],
+  );
+}
+
 /** Creates an empty database beside the development one. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const name = `glannau_test_${randomBytes(8).toString("hex")}`;
@@ -70,7 +78,9 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   return {
     databaseUrl: replaceDatabaseName(getDevDatabaseUrl(), name),
     drop: async () => {
-      await runMaintenanceQuery(`drop database ${name} with (force)`);
+      // "with (force)" fails for an ordinary role while autovacuum is running.
+      await terminateConnections(name);
+      await runMaintenanceQuery(`drop database ${name}`);
     },
   };
 }

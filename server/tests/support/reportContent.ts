@@ -8,11 +8,11 @@ import { loadContentDirectory } from "../../src/content/loadContentDirectory";
 import { publishContent } from "../../src/content/publishContent";
 import type { Database } from "../../src/database/database";
 
-const CONTENT_DIRECTORY = fileURLToPath(new URL("../../../content", import.meta.url));
+export const CONTENT_DIRECTORY = fileURLToPath(new URL("../../../content", import.meta.url));
 
 type ContentSource = Partial<Record<ContentType, object[]>>;
 
-function createRectangle(
+export function createRectangle(
   west: number,
   south: number,
   east: number,
