@@ -1,47 +1,22 @@
-import cors from "@fastify/cors";
-import { storeToken } from "@glannau/server/auth/tokens";
-import { createServer } from "@glannau/server/createServer";
-import type { Database } from "@glannau/server/database/database";
+import { createEditorClient } from "@glannau/server/content/editor/editorClient";
+import { publishDirectory } from "@glannau/server/content/editor/publishDirectory";
 import { describeError } from "@glannau/server/database/describeError";
-import { parseEnvironment, serverEnvironmentSchema } from "@glannau/server/environment";
 
-import { createDevDatabaseIfMissing, getDevDatabaseUrl } from "../../server/tests/support/postgres";
-import { publishRepositoryContent } from "../../server/tests/support/reportContent";
+import { CONTENT_DIRECTORY } from "../../server/tests/support/reportContent";
 import { DEV_CENTRE_TOKENS, DEV_EDITOR_TOKEN } from "./devTokens";
-import { loadSampleRecords } from "./sampleRecords";
+import { startDevServer } from "./startDevServer";
 
-async function storeDevTokens(database: Database): Promise<void> {
-  const label = "Development";
-  await storeToken(database, DEV_EDITOR_TOKEN, { role: "editor", label });
-  for (const [recordsCentreId, token] of Object.entries(DEV_CENTRE_TOKENS)) {
-    await storeToken(database, token, { role: "centre", recordsCentreId, label });
-  }
-}
+async function runDevServer(): Promise<void> {
+  const url = await startDevServer();
+  // Changes nothing, but records content/ as current, so that the next publish needs no --overwrite.
+  const client = createEditorClient({ API_URL: url, EDITOR_TOKEN: DEV_EDITOR_TOKEN });
+  await publishDirectory(client, CONTENT_DIRECTORY, {});
 
-async function startDevServer(): Promise<void> {
-  const environment = parseEnvironment(serverEnvironmentSchema, {
-    ...process.env,
-    DATABASE_URL: getDevDatabaseUrl(),
-  });
-  await createDevDatabaseIfMissing();
-
-  const server = await createServer({
-    databaseUrl: environment.DATABASE_URL,
-    rateLimitPerMinute: environment.RATE_LIMIT_PER_MINUTE,
-    logStream: process.stderr,
-  });
-  server.log.level = "warn";
-  await server.register(cors);
-  await storeDevTokens(server.database);
-  await loadSampleRecords(server.database, await publishRepositoryContent(server.database));
-
-  const url = await server.listen({ host: environment.HOST, port: environment.PORT });
-  console.log(`API listening at ${url}`);
   console.log(`Editor token: ${DEV_EDITOR_TOKEN}`);
   console.log(`Centre tokens: ${Object.values(DEV_CENTRE_TOKENS).join(", ")}`);
 }
 
-startDevServer().catch((error: unknown) => {
+runDevServer().catch((error: unknown) => {
   console.error(`The API did not start. ${describeError(error)}`);
   process.exit(1);
 });

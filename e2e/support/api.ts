@@ -4,7 +4,7 @@ import { DEV_CENTRE_TOKENS, DEV_EDITOR_TOKEN } from "../../dev/server/devTokens"
 import { createTemporaryDatabase } from "../../server/tests/support/postgres";
 import { startServerProcess } from "../../server/tests/support/serverProcess";
 
-const DEV_SERVER_PATH = fileURLToPath(new URL("../../dev/server/main.ts", import.meta.url));
+const DEV_SERVER_PATH = fileURLToPath(new URL("../../dev/server/testMain.ts", import.meta.url));
 
 export interface Api {
   url: string;
