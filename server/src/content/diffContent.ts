@@ -1,4 +1,10 @@
-import { type AnyContentItem, areItemsEqual, indexById } from "@glannau/core/content/collections";
+import {
+  type AnyContentItem,
+  areItemsEqual,
+  buildContent,
+  indexById,
+  sortById,
+} from "@glannau/core/content/collections";
 import { type Content, CONTENT_TYPES, type ContentType } from "@glannau/core/content/content";
 
 export const CHANGE_KINDS = ["added", "changed", "removed"] as const;
@@ -26,4 +32,16 @@ export function diffContent(previous: Content, next: Content): ContentChange[] {
     }
   }
   return changes;
+}
+
+export function applyChanges(content: Content, changes: ContentChange[]): Content {
+  return buildContent((type) => {
+    const items = indexById<AnyContentItem>(content[type]);
+    for (const change of changes) {
+      if (change.type !== type) continue;
+      if (change.kind === "removed") items.delete(change.id);
+      else items.set(change.id, change.item);
+    }
+    return sortById(items.values());
+  });
 }

@@ -1,0 +1,95 @@
+// A content directory records a hash of each item as it was on a server at the directory's last
+// pull or publish. Like a merge base in Git, it shows which side of a difference has changed.
+import { createHash } from "node:crypto";
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+
+import { isContentEmpty } from "@glannau/core/content/collections";
+import { type Content, CONTENT_TYPES } from "@glannau/core/content/content";
+import { z } from "zod";
+
+import { type ContentChange, diffContent } from "../diffContent";
+import { readJsonFile, writeTextFile } from "../directory/textFiles";
+import type { ServerContent } from "./editorClient";
+
+const FORMAT_VERSION = 1;
+
+const mergeBaseSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  hashes: z.record(z.string(), z.string()),
+});
+
+type ItemHashes = Record<string, string>;
+
+/** The change that would make the local item equal to the server's, and which sides caused it. */
+export interface Difference extends ContentChange {
+  isChangedLocally: boolean;
+  isChangedOnServer: boolean;
+}
+
+function getMergeBasePath(directory: string, firstPublishedAt: string): string {
+  return join(directory, ".published", `${Date.parse(firstPublishedAt)}.json`);
+}
+
+export function formatItemKey({ type, id }: Pick<ContentChange, "type" | "id">): string {
+  return `${type}/${id}`;
+}
+
+function hashItems(content: Content): ItemHashes {
+  return Object.fromEntries(
+    CONTENT_TYPES.flatMap((type) =>
+      content[type].map((item) => [
+        formatItemKey({ type, id: item.id }),
+        createHash("sha256").update(JSON.stringify(item)).digest("base64url"),
+      ]),
+    ),
+  );
+}
+
+async function readMergeBase(
+  directory: string,
+  firstPublishedAt: string,
+): Promise<ItemHashes | undefined> {
+  const filePath = getMergeBasePath(directory, firstPublishedAt);
+  if (!existsSync(filePath)) return undefined;
+  try {
+    return mergeBaseSchema.parse(await readJsonFile(filePath)).hashes;
+  } catch (error) {
+    throw new Error(`${filePath} is unreadable. Delete it, then run pull.`, { cause: error });
+  }
+}
+
+export function writeMergeBase(
+  directory: string,
+  firstPublishedAt: string,
+  content: Content,
+): Promise<void> {
+  return writeTextFile(
+    getMergeBasePath(directory, firstPublishedAt),
+    JSON.stringify({ version: FORMAT_VERSION, hashes: hashItems(content) }),
+  );
+}
+
+/** Compares `local`, the content of `directory`, with `server`. Without a merge base, both sides count as changed. */
+export async function compareWithServer(
+  directory: string,
+  local: Content,
+  server: ServerContent,
+): Promise<{ differences: Difference[]; hasMergeBase: boolean }> {
+  const baseHashes: ItemHashes | undefined =
+    server.firstPublishedAt === undefined || isContentEmpty(local)
+      ? {}
+      : await readMergeBase(directory, server.firstPublishedAt);
+  const localHashes = hashItems(local);
+  const serverHashes = hashItems(server.content);
+
+  const differences = diffContent(local, server.content).map((change) => {
+    const key = formatItemKey(change);
+    return {
+      ...change,
+      isChangedLocally: !baseHashes || baseHashes[key] !== localHashes[key],
+      isChangedOnServer: !baseHashes || baseHashes[key] !== serverHashes[key],
+    };
+  });
+  return { differences, hasMergeBase: baseHashes !== undefined };
+}
