@@ -2,7 +2,6 @@ import cors from "@fastify/cors";
 import { storeToken } from "@glannau/server/auth/tokens";
 import { createServer } from "@glannau/server/createServer";
 import type { Database } from "@glannau/server/database/database";
-import { describeError } from "@glannau/server/database/describeError";
 import { parseEnvironment, serverEnvironmentSchema } from "@glannau/server/environment";
 
 import { createDevDatabaseIfMissing, getDevDatabaseUrl } from "../../server/tests/support/postgres";

@@ -2,7 +2,7 @@ import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 
 import type { Database } from "../database/database";
 
-export interface RouteOptions {
+interface RouteOptions {
   database: Database;
   getNow: () => Date;
 }
