@@ -1,0 +1,93 @@
+import { expect } from "@playwright/test";
+
+import { openApp } from "../support/app";
+import { test } from "../support/test";
+
+test("acceptance check 2: Species Detail re-renders in Welsh without a restart", async ({
+  page,
+}) => {
+  await openApp(page, { path: "/wildlife" });
+  await page.getByRole("button", { name: "Chough" }).click();
+  await expect(page.getByText("Slim, curved red bill")).toBeVisible();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("radio", { name: "Cymraeg" }).click();
+  await page.getByRole("tab", { name: "Bywyd gwyllt" }).click();
+  await page.getByRole("button", { name: "Brân goesgoch" }).click();
+
+  await expect(page.getByRole("heading", { name: "Nodweddion adnabod" })).toBeVisible();
+  await expect(page.getByText("Pig coch, main a chrwm")).toBeVisible();
+});
+
+test("clearing the filters reveals a search match that is out of season", async ({ page }) => {
+  await openApp(page, { path: "/wildlife?thisMonth=true" });
+  await page.getByRole("searchbox").pressSequentially("palod");
+
+  await page.getByRole("button", { name: "Clear filters" }).click();
+
+  await expect(page.getByRole("button", { name: "Puffin" })).toBeVisible();
+});
+
+test("changing one answer returns to a new short list", async ({ page }) => {
+  await openApp(page, { path: "/identify" });
+  await page.getByRole("radio", { name: "Land bird" }).click();
+  await page.getByRole("button", { name: "Not sure, skip" }).click();
+  await page.getByRole("radio", { name: "Like a rucksack" }).click();
+  await page.getByRole("checkbox", { name: "Red" }).click();
+  await page.getByRole("button", { name: "Show matches" }).click();
+  await expect(page.getByRole("button", { name: "Chough" })).toBeVisible();
+
+  await page.getByRole("button", { name: "Kind, Land bird" }).click();
+  await page.getByRole("radio", { name: "Fish" }).click();
+
+  await expect(page.getByRole("button", { name: "Mackerel" })).toBeVisible();
+});
+
+test("a double tap enlarges the full-screen picture", async ({ page }) => {
+  await openApp(page, { path: "/species/puffin" });
+  await page.getByRole("button", { name: "Enlarge the picture" }).click();
+  const picture = page.getByRole("img", { name: "Puffin" }).first();
+
+  await picture.dblclick({ delay: 40 });
+
+  await expect
+    .poll(async () => (await picture.boundingBox()).width / page.viewportSize().width)
+    .toBeCloseTo(2.5);
+});
+
+test("a similar species opens side by side with both sets of field marks", async ({ page }) => {
+  await openApp(page, { path: "/species/shag" });
+
+  await page.getByRole("button", { name: "Compare side by side: Cormorant" }).click();
+
+  await expect(page.getByText("Thick, hooked bill")).toBeVisible();
+  await expect(page.getByText("Curled crest in spring").last()).toBeVisible();
+});
+
+test("a viewing locality opens the Map at its position", async ({ page }) => {
+  await openApp(page, { path: "/species/puffin" });
+
+  await page.getByRole("button", { name: "Show on the map: Skomer" }).click();
+
+  await expect(page).toHaveURL(/\/map\?lat=51\.7365&lon=-5\.296/);
+});
+
+test("a chosen area replaces the nearest one and survives a restart", async ({ page }) => {
+  await openApp(page, { path: "/invasives" });
+  await page.getByRole("button", { name: "Pembrokeshire, Nearest area to you" }).click();
+  await page.getByRole("radio", { name: "Conwy" }).click();
+
+  await page.reload();
+
+  await expect(page.getByRole("button", { name: "Conwy, Your chosen area" })).toBeVisible();
+});
+
+test("Report on an invasive species prefills an invasive report", async ({ page }) => {
+  await openApp(page, { path: "/species/wireweed" });
+
+  await page.getByRole("button", { name: "Report a sighting" }).click();
+
+  await expect(page.getByRole("radio", { name: "Invasive" })).toBeChecked();
+  await expect(page.getByRole("button", { name: "Wireweed" })).toBeVisible();
+});

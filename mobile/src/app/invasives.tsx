@@ -1,0 +1,1 @@
+export { InvasivesScreen as default } from "@/wildlife/components/invasives/InvasivesScreen";

@@ -1,0 +1,49 @@
+import type { Species } from "@glannau/core/content/species";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ContentText } from "@/content/components/ContentText";
+import { useContentText } from "@/content/useContentText";
+import { AppText } from "@/ui/AppText";
+import { Tag } from "@/ui/Tag";
+import { fonts, radii } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+
+import { openSpecies } from "../speciesRoutes";
+import { SpeciesImage } from "./SpeciesImage";
+
+interface SpeciesCardProps {
+  species: Species;
+  hasInvasiveTag: boolean;
+}
+
+export function SpeciesCard({ species, hasInvasiveTag }: SpeciesCardProps): ReactElement {
+  const { t } = useTranslation();
+  const getText = useContentText();
+  const names = `${getText(species, "name")}, ${species.scientificName}`;
+  return (
+    <Touchable
+      role="button"
+      label={hasInvasiveTag ? `${names}, ${t("wildlife.invasive")}` : names}
+      onPress={() => openSpecies(species.id)}
+    >
+      <SpeciesImage species={species} style={styles.picture} />
+      <ContentText item={species} field="name" variant="name" />
+      <AppText variant="caption" color="textSecondary" style={styles.scientificName}>
+        {species.scientificName}
+      </AppText>
+      {hasInvasiveTag && (
+        <View style={styles.tag}>
+          <Tag label={t("wildlife.invasive")} tone="warning" />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 10 / 9, marginBottom: 8, borderRadius: radii.card },
+  scientificName: { fontFamily: fonts.italic },
+  tag: { position: "absolute", top: 8, left: 8, right: 8 },
+});
