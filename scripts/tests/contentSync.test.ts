@@ -13,7 +13,7 @@ import {
   createTideEvent,
   createZone,
 } from "../../server/tests/support/contentFixtures";
-import { useTestServer } from "../../server/tests/support/testServer";
+import { setUpTestServer } from "../../server/tests/support/testServer";
 
 const RUN_COUNT = 100;
 
@@ -45,7 +45,7 @@ vi.mock("../../mobile/assets/content/snapshot.json", async () => {
   return { default: fixtures.createContent() };
 });
 
-const api = useTestServer();
+const api = setUpTestServer();
 
 setServices({
   apiBaseUrl: "",

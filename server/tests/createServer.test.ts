@@ -3,9 +3,9 @@ import { beforeAll, describe, expect, it, onTestFinished } from "vitest";
 
 import { publishReportContent } from "./support/reportContent";
 import { createReport, getTestNow, postReport } from "./support/reportFixtures";
-import { useTestServer } from "./support/testServer";
+import { setUpTestServer } from "./support/testServer";
 
-const api = useTestServer({ getNow: getTestNow });
+const api = setUpTestServer({ getNow: getTestNow });
 
 async function createLoggedServer() {
   const logLines = [];

@@ -6,9 +6,9 @@ import { expect, it, onTestFinished, vi } from "vitest";
 import { publishReportContent } from "./support/reportContent";
 import { createReport } from "./support/reportFixtures";
 import { startServerProcess } from "./support/serverProcess";
-import { useTestServer } from "./support/testServer";
+import { setUpTestServer } from "./support/testServer";
 
-const api = useTestServer();
+const api = setUpTestServer();
 
 it("finishes a request in progress on SIGTERM, and then exits with code 0", async () => {
   await publishReportContent(api.database);

@@ -6,9 +6,9 @@ import { beforeEach, describe, expect, it } from "vitest";
 import { reports } from "../../src/reports/tables";
 import { publishReportContent } from "../support/reportContent";
 import { createReportRow, getAsCentre, getTestNow, submitReport } from "../support/reportFixtures";
-import { useTestServer } from "../support/testServer";
+import { setUpTestServer } from "../support/testServer";
 
-const api = useTestServer({ getNow: getTestNow });
+const api = setUpTestServer({ getNow: getTestNow });
 
 function getExport(format, recordsCentreId = "wwbic") {
   return getAsCentre(api, recordsCentreId, `/centre/reports?format=${format}`);

@@ -14,10 +14,10 @@ import {
   postPhotos,
   submitReport,
 } from "../support/reportFixtures";
-import { useTestServer } from "../support/testServer";
+import { setUpTestServer } from "../support/testServer";
 
 let now;
-const api = useTestServer({ getNow: () => now });
+const api = setUpTestServer({ getNow: () => now });
 
 async function readFeed(query = {}, recordsCentreId = "wwbic") {
   return (

@@ -8,9 +8,9 @@ import {
   postPhotos,
   submitReport,
 } from "../support/reportFixtures";
-import { useTestServer } from "../support/testServer";
+import { setUpTestServer } from "../support/testServer";
 
-const api = useTestServer({ getNow: getTestNow });
+const api = setUpTestServer({ getNow: getTestNow });
 let serverId;
 
 async function listGuardedRoutes(prefix) {

@@ -20,9 +20,9 @@ import {
   postPhotos,
   submitReport,
 } from "../support/reportFixtures";
-import { useTestServer } from "../support/testServer";
+import { setUpTestServer } from "../support/testServer";
 
-const api = useTestServer({ getNow: getTestNow });
+const api = setUpTestServer({ getNow: getTestNow });
 
 async function runAdmin(...commandArguments) {
   let output;

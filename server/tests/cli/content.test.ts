@@ -18,13 +18,13 @@ import {
   editItemFile,
 } from "../support/contentFixtures";
 import { createRectangle, publishRepositoryContent } from "../support/reportContent";
-import { useTestServer } from "../support/testServer";
+import { setUpTestServer } from "../support/testServer";
 
 const ZONE_FILE = "zones/north-haven.geojson";
 const SPECIES_FILE = "species/puffin.json";
 const CREDIT_OPTIONS = ["--credit=Test Photographer", "--licence=CC BY 4.0"];
 
-const api = useTestServer();
+const api = setUpTestServer();
 const logSpy = vi.spyOn(console, "log").mockImplementation(() => {});
 
 beforeAll(async () => {

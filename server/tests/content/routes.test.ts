@@ -8,12 +8,12 @@ import { getPublishedContent } from "../../src/content/publishedContent";
 import { contentItems, publications } from "../../src/content/tables";
 import { createContent, createSpecies, createZone } from "../support/contentFixtures";
 import { publishRepositoryContent } from "../support/reportContent";
-import { useTestServer } from "../support/testServer";
+import { setUpTestServer } from "../support/testServer";
 
 const EMPTY_UPDATED_AT = "1970-01-01T00:00:00.000Z";
 const FIRST_UPDATED_AT = "2027-01-05T09:00:00.000Z";
 
-const api = useTestServer();
+const api = setUpTestServer();
 
 beforeEach(() => api.clearTables(contentItems, publications));
 

@@ -12,9 +12,9 @@ import {
 } from "../support/postgres";
 import { publishReportContent } from "../support/reportContent";
 import { createReport, getTestNow, postReport } from "../support/reportFixtures";
-import { useTestServer } from "../support/testServer";
+import { setUpTestServer } from "../support/testServer";
 
-const api = useTestServer({ getNow: getTestNow });
+const api = setUpTestServer({ getNow: getTestNow });
 
 function setConnectionsAllowed(isAllowed) {
   return runMaintenanceQuery(

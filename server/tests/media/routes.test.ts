@@ -4,9 +4,9 @@ import sharp from "sharp";
 import { expect, it } from "vitest";
 
 import { createImage } from "../support/contentFixtures";
-import { useTestServer } from "../support/testServer";
+import { setUpTestServer } from "../support/testServer";
 
-const api = useTestServer();
+const api = setUpTestServer();
 
 async function uploadImage(kind, payload) {
   const headers = {

@@ -1,7 +1,7 @@
 import { beforeEach, expect, it } from "vitest";
 
 import { notices } from "../../src/notices/tables";
-import { useTestServer } from "../support/testServer";
+import { setUpTestServer } from "../support/testServer";
 
 const NOTICE = {
   titleEn: "Early seal pups",
@@ -12,7 +12,7 @@ const NOTICE = {
 };
 
 let now: Date;
-const api = useTestServer({ getNow: () => now });
+const api = setUpTestServer({ getNow: () => now });
 
 beforeEach(async () => {
   now = new Date("2027-08-01T09:00:00Z");

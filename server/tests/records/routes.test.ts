@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it } from "vitest";
 import { centreRecords } from "../../src/records/tables";
 import { publishReportContent } from "../support/reportContent";
 import { getTestNow } from "../support/reportFixtures";
-import { useTestServer } from "../support/testServer";
+import { setUpTestServer } from "../support/testServer";
 
 const HEADER = "occurrenceID,scientificName,eventDate,individualCount,gridReference";
 const POINT_HEADER = "occurrenceID,scientificName,eventDate,decimalLatitude,decimalLongitude";
@@ -15,7 +15,7 @@ const PUFFIN_RECORD = {
   recordsCentreId: "wwbic",
 };
 
-const api = useTestServer({ getNow: getTestNow });
+const api = setUpTestServer({ getNow: getTestNow });
 
 async function uploadCsv(lines, recordsCentreId = "wwbic") {
   const headers = {

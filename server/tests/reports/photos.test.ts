@@ -14,9 +14,9 @@ import {
   postReport,
   submitReport,
 } from "../support/reportFixtures";
-import { useTestServer } from "../support/testServer";
+import { setUpTestServer } from "../support/testServer";
 
-const api = useTestServer({ getNow: getTestNow });
+const api = setUpTestServer({ getNow: getTestNow });
 
 function listPhotos() {
   return api.database.select().from(reportPhotos).orderBy(reportPhotos.photoId);

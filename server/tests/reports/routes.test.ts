@@ -3,9 +3,9 @@ import { beforeEach, describe, expect, it } from "vitest";
 import { reports } from "../../src/reports/tables";
 import { createRectangle, publishReportContent } from "../support/reportContent";
 import { createReport, getTestNow, postReport } from "../support/reportFixtures";
-import { useTestServer } from "../support/testServer";
+import { setUpTestServer } from "../support/testServer";
 
-const api = useTestServer({ getNow: getTestNow });
+const api = setUpTestServer({ getNow: getTestNow });
 
 function listReports() {
   return api.database.select().from(reports);

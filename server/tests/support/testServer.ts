@@ -7,7 +7,7 @@ import { createServer, type ServerOptions } from "../../src/createServer";
 import { createTemporaryDatabase, type TemporaryDatabase } from "./postgres";
 
 /** Runs the production server on a temporary database for the tests of one file. */
-export function useTestServer(options: Partial<ServerOptions> = {}) {
+export function setUpTestServer(options: Partial<ServerOptions> = {}) {
   let temporaryDatabase: TemporaryDatabase;
   const instances: FastifyInstance[] = [];
 
@@ -58,4 +58,4 @@ export function useTestServer(options: Partial<ServerOptions> = {}) {
   };
 }
 
-export type TestApi = ReturnType<typeof useTestServer>;
+export type TestApi = ReturnType<typeof setUpTestServer>;
