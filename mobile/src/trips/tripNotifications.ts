@@ -9,6 +9,8 @@ const GPS_LOST_DELAY_MS = 90 * SECOND_MS;
 
 type TripEvent = "gpsLost" | "expired";
 
+let gpsLostDueAtMs = 0;
+
 function scheduleNotification(event: TripEvent, path: string, delayMs: number): Promise<void> {
   return getServices().notifications.schedule(
     {
@@ -26,8 +28,11 @@ function scheduleNotification(event: TripEvent, path: string, delayMs: number): 
  * No code runs on a locked phone without fixes, so each fix postpones this notification instead.
  * The OS shows it when the fixes stop, even if it has killed the app.
  */
-export function postponeGpsLostNotification(trip: Trip): Promise<void> {
-  return scheduleNotification("gpsLost", getTripPath(trip), GPS_LOST_DELAY_MS);
+export async function postponeGpsLostNotification(trip: Trip): Promise<void> {
+  const mayBeShowing = Date.now() >= gpsLostDueAtMs;
+  if (mayBeShowing) await cancelTripNotification("gpsLost");
+  gpsLostDueAtMs = Date.now() + GPS_LOST_DELAY_MS;
+  await scheduleNotification("gpsLost", getTripPath(trip), GPS_LOST_DELAY_MS);
 }
 
 export function scheduleExpiryNotification(trip: Trip): Promise<void> {

@@ -6,6 +6,7 @@ import { getAlertContext } from "@/alerts/alertContext";
 import { requestNotificationAccess } from "@/alerts/notificationAccess";
 import { getVisits } from "@/alerts/visitStore";
 import { notifyZones } from "@/alerts/zoneNotification";
+import { i18n } from "@/i18n/i18n";
 import {
   getLocationPermission,
   isLocationAvailable,

@@ -12,6 +12,7 @@ function createListenerSet() {
 function createTestLocation() {
   const watchers = createListenerSet();
   const settingsListeners = createListenerSet();
+  const runningTasks = new Set();
   let permission = { access: "always", isPrecise: true, areServicesOn: true };
   let currentFix;
 
@@ -30,13 +31,14 @@ function createTestLocation() {
       return watchers.add(listener);
     },
     defineTasks: jest.fn(),
-    startGeofencing: jest.fn(async () => {}),
-    stopGeofencing: jest.fn(async () => {}),
-    startProximityUpdates: jest.fn(async () => {}),
-    stopProximityUpdates: jest.fn(async () => {}),
-    startTripUpdates: jest.fn(async () => {}),
-    stopTripUpdates: jest.fn(async () => {}),
+    startGeofencing: jest.fn(async () => void runningTasks.add("geofencing")),
+    stopGeofencing: async () => void runningTasks.delete("geofencing"),
+    startProximityUpdates: jest.fn(async () => void runningTasks.add("proximity")),
+    stopProximityUpdates: async () => void runningTasks.delete("proximity"),
+    startTripUpdates: jest.fn(async () => void runningTasks.add("trip")),
+    stopTripUpdates: async () => void runningTasks.delete("trip"),
 
+    isRunning: (task) => runningTasks.has(task),
     setPermission(changes) {
       permission = { ...permission, ...changes };
       settingsListeners.emit();

@@ -11,6 +11,8 @@ import { Touchable } from "@/ui/Touchable";
 import { useIsLargeText } from "@/ui/useLayout";
 import { ZoneIcon } from "@/zones/components/ZoneIcon";
 
+import { MAX_OVERLAY_TEXT_SCALE } from "../overlayTextScale";
+
 interface CurrentZoneCardProps {
   zone: Zone;
   /** Leaves out what to do in the zone, and takes only the width that it needs. */
@@ -34,11 +36,17 @@ export function CurrentZoneCard({ zone, isCompact, style }: CurrentZoneCardProps
     >
       <ZoneIcon type={zone.type} size={isCompact ? 28 : 44} />
       <View style={styles.text}>
-        <AppText variant={isCompact ? "label" : "bodyStrong"}>{title}</AppText>
-        {!isCompact && (
-          <AppText variant="secondary" color="textSecondary">
-            {action}
+        {isCompact ? (
+          <AppText variant="label" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
+            {title}
           </AppText>
+        ) : (
+          <>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="secondary" color="textSecondary">
+              {action}
+            </AppText>
+          </>
         )}
       </View>
       {!isLargeText && <Icon name="chevron-right" color="textSecondary" />}

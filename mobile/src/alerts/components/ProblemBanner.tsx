@@ -11,11 +11,9 @@ import { runUserAction } from "@/ui/toast";
 import { Touchable } from "@/ui/Touchable";
 import { useIsLargeText } from "@/ui/useLayout";
 
+import { MAX_OVERLAY_TEXT_SCALE } from "../overlayTextScale";
 import type { PermissionProblem } from "../permissionProblem";
 import { resolveProblem } from "../resolveProblem";
-
-/** Keeps most of a small map visible behind the compact banner. */
-const MAX_COMPACT_TEXT_SCALE = 1.4;
 
 const PROBLEM_ICONS: Record<PermissionProblem, IconName> = {
   servicesOff: "crosshairs-off",
@@ -30,13 +28,19 @@ function handleFixPress(problem: PermissionProblem): void {
   runUserAction(`resolve the permission problem "${problem}"`, resolveProblem(problem));
 }
 
-export function ProblemBanner({ problem }: { problem: PermissionProblem }): ReactElement {
+interface ProblemBannerProps {
+  problem: PermissionProblem;
+  /** Replaces the problem's own title. */
+  title?: string;
+}
+
+export function ProblemBanner({ problem, title }: ProblemBannerProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Banner
       tone="warning"
       icon={PROBLEM_ICONS[problem]}
-      title={t(`alerts.problems.${problem}.title`)}
+      title={title ?? t(`alerts.problems.${problem}.title`)}
       message={t(`alerts.problems.${problem}.message`)}
       action={{
         label: t(`alerts.problems.${problem}.action`),
@@ -73,7 +77,7 @@ export function CompactProblemBanner({
       >
         <Icon name={PROBLEM_ICONS[problem]} color="warning" />
         <View style={styles.text}>
-          <AppText variant="label" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
             {title}
           </AppText>
           {!isLargeText && <AppText variant="caption">{summary}</AppText>}

@@ -16,6 +16,7 @@ export const trips: WelshStrings<typeof english> = {
     expiry: "Daw taith i ben ohoni’i hun ar ôl {{hours}} awr.",
     notForNavigation: "Ffiniau dangosol yw’r rhain. Nid ar gyfer mordwyo.",
     confirm: "Cychwyn y daith",
+    blocked: "Ni all y daith gychwyn eto",
   },
   alertsOff: {
     message: "Mae rhybuddion parthau wedi’u diffodd, felly ni chewch eich rhybuddio.",
@@ -27,13 +28,13 @@ export const trips: WelshStrings<typeof english> = {
   },
   figures: {
     speed: "Cyflymder",
-    speedUnit: "kn",
-    speedUnitName: "milltir forol yr awr",
     duration: "Amser",
     accuracy: "GPS",
-    accuracyUnit: "m",
-    accuracyUnitName: "metr",
     unknown: "anhysbys",
+  },
+  units: {
+    knots: { symbol: "kn", name: "milltir forol yr awr" },
+    metres: { symbol: "m", name: "metr" },
   },
   status: {
     waiting: {

@@ -13,6 +13,7 @@ export const trips = {
     expiry: "A trip ends by itself after {{hours}} hours.",
     notForNavigation: "Boundaries are indicative. Not for navigation.",
     confirm: "Start trip",
+    blocked: "The trip can’t start yet",
   },
   alertsOff: {
     message: "Zone alerts are switched off, so you won’t be warned.",
@@ -24,13 +25,13 @@ export const trips = {
   },
   figures: {
     speed: "Speed",
-    speedUnit: "kn",
-    speedUnitName: "knots",
     duration: "Trip time",
     accuracy: "GPS",
-    accuracyUnit: "m",
-    accuracyUnitName: "metres",
     unknown: "unknown",
+  },
+  units: {
+    knots: { symbol: "kn", name: "knots" },
+    metres: { symbol: "m", name: "metres" },
   },
   status: {
     waiting: { title: "Finding your position…", message: "This is quickest under open sky." },

@@ -9,6 +9,7 @@ import { Button } from "@/ui/Button";
 import { Icon, type IconName } from "@/ui/Icon";
 import { Sheet } from "@/ui/Sheet";
 import { runUserAction } from "@/ui/toast";
+import { useAnnouncement } from "@/ui/useAnnouncement";
 
 import { useTripProblem } from "../hooks/useTripProblem";
 import { MAX_TRIP_HOURS } from "../trip";
@@ -42,6 +43,9 @@ export function StartTripSheet({
   const problem = useTripProblem();
   const [isStarting, setIsStarting] = useState(false);
   const [wasRefused, setWasRefused] = useState(false);
+  // Without notifications a trip still shows its warnings on screen.
+  const isBlocked = wasRefused && problem !== undefined && problem !== "notificationsRefused";
+  useAnnouncement(isBlocked ? t("trips.startSheet.blocked") : undefined);
 
   function handleStartPress(): void {
     setIsStarting(true);
@@ -61,7 +65,7 @@ export function StartTripSheet({
         message={t("trips.startSheet.expiry", { hours: MAX_TRIP_HOURS })}
       />
       <AlertsOffBanner />
-      {wasRefused && problem && <ProblemBanner problem={problem} />}
+      {isBlocked && <ProblemBanner problem={problem} title={t("trips.startSheet.blocked")} />}
       <Button
         icon="play"
         label={t("trips.startSheet.confirm")}

@@ -5,8 +5,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { MAX_OVERLAY_TEXT_SCALE } from "@/alerts/overlayTextScale";
 import { formatDistance } from "@/i18n/formatDistance";
-import { AppText } from "@/ui/AppText";
+import { AppText, type AppTextProps } from "@/ui/AppText";
 import { Icon, type IconName } from "@/ui/Icon";
 import { createThemedStyles, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
@@ -20,6 +21,10 @@ const MESSAGE_ICONS = {
   stationary: "waves",
   clear: "binoculars",
 } satisfies Record<string, IconName>;
+
+function CardText(props: AppTextProps): ReactElement {
+  return <AppText maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE} {...props} />;
+}
 
 /** A zone and what to do there, readable at arm's length. An `entryDistanceM` of 0 means inside. */
 export function ZoneStatusCard({ item: zone, entryDistanceM }: SegmentMatch<Zone>): ReactElement {
@@ -42,16 +47,16 @@ export function ZoneStatusCard({ item: zone, entryDistanceM }: SegmentMatch<Zone
         {!isLargeText && <ZoneIcon type={zone.type} size={56} />}
         <View style={styles.headerText}>
           {distance && (
-            <AppText variant="figure" style={styles.distance}>
+            <CardText variant="figure" style={styles.distance}>
               {distance}
-            </AppText>
+            </CardText>
           )}
-          <AppText variant="bodyStrong" style={[styles.title, { color }]}>
+          <CardText variant="bodyStrong" style={[styles.title, { color }]}>
             {title}
-          </AppText>
+          </CardText>
         </View>
       </View>
-      <AppText>{action}</AppText>
+      <CardText>{action}</CardText>
     </Touchable>
   );
 }
@@ -76,17 +81,17 @@ export function MessageStatusCard({ kind, detail }: MessageStatusCardProps): Rea
           <Icon name={MESSAGE_ICONS[kind]} size={32} color={isLost ? "error" : "primary"} />
         )}
         <View style={styles.headerText}>
-          <AppText variant="bodyStrong" color={isLost ? "error" : "text"} style={styles.title}>
+          <CardText variant="bodyStrong" color={isLost ? "error" : "text"} style={styles.title}>
             {title}
-          </AppText>
+          </CardText>
           {detail && (
-            <AppText variant="secondary" color="textSecondary">
+            <CardText variant="secondary" color="textSecondary">
               {detail}
-            </AppText>
+            </CardText>
           )}
         </View>
       </View>
-      <AppText>{t(`trips.status.${kind}.message`)}</AppText>
+      <CardText>{t(`trips.status.${kind}.message`)}</CardText>
     </View>
   );
 }

@@ -14,11 +14,8 @@ import { createThemedStyles, radii, SCREEN_MARGIN } from "@/ui/theme";
 import { runUserAction } from "@/ui/toast";
 
 import { useTripProblem } from "../hooks/useTripProblem";
-import { formatDuration } from "../tripStatus";
 import { endTrip } from "../tripStore";
-import { type Motion, MPS_PER_KNOT } from "../velocity";
 import { AlertsOffBanner } from "./AlertsOffBanner";
-import { TripFigure } from "./TripFigure";
 
 /** Asks first, because spray on a screen registers as taps. */
 async function confirmEndTrip(): Promise<void> {
@@ -33,14 +30,7 @@ async function confirmEndTrip(): Promise<void> {
   navigateBack();
 }
 
-interface TripPanelProps {
-  /** Undefined without a GPS signal. */
-  motion: Motion | undefined;
-  durationMs: number;
-  children?: ReactNode;
-}
-
-export function TripPanel({ motion, durationMs, children }: TripPanelProps): ReactElement {
+export function TripPanel({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -51,21 +41,6 @@ export function TripPanel({ motion, durationMs, children }: TripPanelProps): Rea
       {problem && <CompactProblemBanner problem={problem} style={styles.problem} />}
       <AlertsOffBanner />
       {children}
-      <View style={styles.figures}>
-        <TripFigure
-          label={t("trips.figures.speed")}
-          value={motion && (motion.speedMps / MPS_PER_KNOT).toFixed(1)}
-          unit={t("trips.figures.speedUnit")}
-          unitName={t("trips.figures.speedUnitName")}
-        />
-        <TripFigure label={t("trips.figures.duration")} value={formatDuration(durationMs)} />
-        <TripFigure
-          label={t("trips.figures.accuracy")}
-          value={motion && `±${Math.round(motion.accuracyM)}`}
-          unit={t("trips.figures.accuracyUnit")}
-          unitName={t("trips.figures.accuracyUnitName")}
-        />
-      </View>
       <View style={styles.battery}>
         <Icon name="battery-alert-variant-outline" size={16} color="textSecondary" />
         <AppText variant="caption" color="textSecondary" style={styles.batteryText}>
@@ -94,7 +69,6 @@ const useStyles = createThemedStyles(({ colors, shadow }) => ({
     boxShadow: shadow,
   },
   problem: { boxShadow: [] },
-  figures: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   battery: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: -4 },
   batteryText: { flex: 1 },
 }));

@@ -10,6 +10,8 @@ import { useNow } from "@/ui/useNow";
 
 import { getTripStatus } from "../tripStatus";
 import { useTrip } from "../tripStore";
+import type { Motion } from "../velocity";
+import { TripFigures } from "./TripFigures";
 import { TripMap, type TripMapContent } from "./TripMap";
 import { TripPanel } from "./TripPanel";
 import { TripStatusCards } from "./TripStatusCards";
@@ -19,12 +21,12 @@ const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
 const MIN_VISIBLE_MAP_HEIGHT = 150;
 
 interface TripViewProps extends TripMapContent {
-  /** Shown at the top of the panel. */
-  guidance?: ReactNode;
+  /** Replaces the panel's speed, time and accuracy. `motion` is undefined without a GPS signal. */
+  renderGuidance?: (motion: Motion | undefined) => ReactNode;
 }
 
 /** The whole screen of the running trip. Renders nothing if there is none. */
-export function TripView({ guidance, ...mapContent }: TripViewProps): ReactElement | null {
+export function TripView({ renderGuidance, ...mapContent }: TripViewProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { zones } = useContent();
@@ -35,6 +37,7 @@ export function TripView({ guidance, ...mapContent }: TripViewProps): ReactEleme
   if (trip === null) return null;
 
   const status = getTripStatus(trip, recentFixes, zones, now);
+  const motion = status.signal === "good" ? status.motion : undefined;
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
       <View style={styles.mapArea}>
@@ -46,11 +49,12 @@ export function TripView({ guidance, ...mapContent }: TripViewProps): ReactEleme
           <TripStatusCards trip={trip} status={status} />
         </View>
       </View>
-      <TripPanel
-        motion={status.signal === "good" ? status.motion : undefined}
-        durationMs={now.getTime() - trip.startedAtMs}
-      >
-        {guidance}
+      <TripPanel>
+        {renderGuidance ? (
+          renderGuidance(motion)
+        ) : (
+          <TripFigures motion={motion} durationMs={now.getTime() - trip.startedAtMs} />
+        )}
       </TripPanel>
     </ScrollView>
   );

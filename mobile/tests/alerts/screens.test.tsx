@@ -1,0 +1,92 @@
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+
+import { getPreferences } from "@/preferences/preferencesStore";
+import { clearAlertingState } from "@/startup/alerting";
+import { startTrip } from "@/trips/tripStore";
+
+import { renderApp } from "../support/renderApp";
+import { installTestServices } from "../support/services";
+
+let services;
+
+beforeEach(async () => {
+  services = installTestServices();
+  services.network.setConnected(false);
+  await clearAlertingState();
+});
+
+async function pressButton(name) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
+
+describe("permission banner", () => {
+  it("leads to the phone's location switch when services are off", async () => {
+    services.location.setPermission({ areServicesOn: false });
+    await renderApp("/settings");
+
+    await pressButton("Turn on location");
+
+    expect(services.location.openServicesSettings).toHaveBeenCalled();
+  });
+
+  it.each([
+    ["Allow location", () => services.location.setPermission({ access: "denied" })],
+    ["Allow precise location", () => services.location.setPermission({ isPrecise: false })],
+    ["Allow notifications", () => services.notifications.isPermitted.mockResolvedValue(false)],
+    ["Try again", () => services.pushChannel.register.mockResolvedValue(null)],
+  ])("leads from “%s” to the system settings when the OS refuses", async (label, causeProblem) => {
+    causeProblem();
+    await renderApp("/settings");
+
+    await pressButton(label);
+
+    expect(services.dialogs.openSystemSettings).toHaveBeenCalled();
+  });
+
+  it("explains and requests “Always”, then disappears", async () => {
+    services.location.setPermission({ access: "whileUsing" });
+    await renderApp("/settings");
+
+    await pressButton("Allow all the time");
+
+    expect(services.dialogs.requestConfirmation.mock.calls).toMatchObject([
+      [{ title: "Alerts with the app closed" }],
+    ]);
+    expect(screen.queryByText("Background alerts are off")).toBeNull();
+  });
+});
+
+it("mutes one zone type from Settings", async () => {
+  await renderApp("/settings");
+
+  await act(async () =>
+    fireEvent(screen.getByRole("switch", { name: "Harbour" }), "valueChange", false),
+  );
+
+  expect(getPreferences().mutedZoneTypes).toEqual(["harbour"]);
+});
+
+it("opens the zone of the notification that launched the app", async () => {
+  services.notifications.onOpen.mockImplementationOnce((listener) => {
+    listener("/zones/marloes-seals");
+    return () => {};
+  });
+
+  await renderApp("/");
+
+  await waitFor(() => expect(screen).toHavePathname("/zones/marloes-seals"));
+});
+
+it("passes the trip map the same polygons after a fix", async () => {
+  await startTrip();
+  await renderApp("/trip");
+  const { polygons } = services.MapView.getProps();
+
+  await act(async () =>
+    services.location.emitFix({ lat: 51.74, lon: -5.26, speedMps: 1.75, courseDeg: 230 }),
+  );
+
+  expect(await screen.findByLabelText("Speed: 3.4 knots")).toBeOnTheScreen();
+  expect(services.MapView.getProps().polygons).toBe(polygons);
+});
