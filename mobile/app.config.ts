@@ -168,6 +168,7 @@ export default function createConfig(): ExpoConfig {
       bundleIdentifier: applicationId,
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleLocalizations: ["en", "cy"] },
+      entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
       privacyManifests,
     },
     android: {

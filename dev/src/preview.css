@@ -62,3 +62,22 @@ body.desktop {
   font: inherit;
   cursor: pointer;
 }
+
+/* Gives react-native-web's switch the size and look of a phone's: track first, then thumb. */
+div:has(> input[role="switch"]) {
+  width: 50px !important;
+  height: 30px !important;
+}
+div:has(> input[role="switch"]) > div:first-child {
+  height: 100%;
+  border-radius: 15px !important;
+}
+div:has(> input[role="switch"]) > div:nth-child(2) {
+  width: 26px !important;
+  height: 26px !important;
+  margin: 2px !important;
+  background: #fff !important;
+}
+div:has(> input[role="switch"]:checked) > div:nth-child(2) {
+  margin-left: -28px !important;
+}

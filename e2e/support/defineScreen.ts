@@ -22,7 +22,7 @@ const VARIANTS = [
 
 interface ScreenState extends AppState {
   /** Brings the opened app to the state to capture. */
-  prepare?: (page: Page, t: TFunction) => Promise<unknown>;
+  prepare?: (page: Page, t: TFunction, language: string) => Promise<unknown>;
 }
 
 async function findSeriousViolations(page: Page) {
@@ -49,7 +49,7 @@ export function defineScreen(screenName: string, state: ScreenState) {
         device: { ...state.device, fontScale },
         preferences: { ...state.preferences, language },
       });
-      await state.prepare?.(page, await createTranslator(language));
+      await state.prepare?.(page, await createTranslator(language), language);
 
       for (const colorScheme of ["light", "dark"] as const) {
         await page.emulateMedia({ colorScheme });

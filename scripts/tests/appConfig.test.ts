@@ -93,7 +93,9 @@ describe("the introspected production config", () => {
     );
   });
 
-  it("has no remote push entitlement", () => {
-    expect(ios.entitlements).toEqual({});
+  it("is entitled to time-sensitive notifications and not to remote push", () => {
+    expect(ios.entitlements).toEqual({
+      "com.apple.developer.usernotifications.time-sensitive": true,
+    });
   });
 });

@@ -45,6 +45,7 @@ export function PhoneControls(): ReactElement {
         </label>
         <button type="submit">Restart at this date</button>
       </form>
+      <p>The real server refuses a report dated in the future, so pick last September for seals.</p>
       <button onClick={restartAtRealTime}>Restart at the real date</button>
       <button onClick={runPeriodicTask}>Run the background task</button>
       <button onClick={() => runInBackground("reinstall the app", reinstallApp())}>

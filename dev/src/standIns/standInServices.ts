@@ -21,6 +21,7 @@ export async function createStandInServices(): Promise<Services> {
   return {
     apiBaseUrl: device.apiBaseUrl,
     fetch: fetchThroughDevice,
+    hasPlatformMap: false,
     backgroundTask: standInBackgroundTask,
     dialogs: standInDialogs,
     files: await createStandInFiles(),

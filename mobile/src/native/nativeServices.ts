@@ -20,6 +20,7 @@ export function createNativeServices(): Services {
   return {
     apiBaseUrl: getApiBaseUrl(),
     fetch: (url, init) => fetch(url, init),
+    hasPlatformMap: true,
     backgroundTask: nativeBackgroundTask,
     dialogs: nativeDialogs,
     files: nativeFiles,

@@ -20,6 +20,8 @@ export interface Services {
   /** The server's address, without a trailing slash. */
   apiBaseUrl: string;
   fetch: (url: string, init?: RequestInit) => Promise<Response>;
+  /** True if `MapView` can show Apple or Google Maps. Otherwise it always shows the bundled basemap. */
+  hasPlatformMap: boolean;
   backgroundTask: BackgroundTaskService;
   dialogs: DialogService;
   files: FileService;

@@ -2,6 +2,7 @@ import { loadCachedContent } from "@/content/contentLifecycle";
 import { loadMapLayers } from "@/map/mapLayersStore";
 import { loadPreferences } from "@/preferences/preferencesStore";
 import { loadReports } from "@/reports/reportLifecycle";
+import { loadPlanningDate } from "@/zones/planningDate";
 
 import { loadAlertingState } from "./alerting";
 
@@ -13,6 +14,7 @@ async function loadStores(): Promise<void> {
       loadPreferences(),
       loadCachedContent(),
       loadMapLayers(),
+      loadPlanningDate(),
       loadReports(),
       loadAlertingState(),
     ]);

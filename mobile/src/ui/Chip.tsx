@@ -1,10 +1,21 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, type StyleProp, type ViewStyle } from "react-native";
+import { createContext, type ReactElement, type ReactNode, use, useRef } from "react";
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  type StyleProp,
+  useWindowDimensions,
+  type ViewStyle,
+} from "react-native";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { createThemedStyles, MIN_TARGET_SIZE, radii, SCREEN_MARGIN } from "./theme";
 import { Touchable } from "./Touchable";
+
+/** Lets the initially selected chip of a `ChipRow` scroll itself into view. */
+const RevealChipContext = createContext<((event: LayoutChangeEvent) => void) | undefined>(
+  undefined,
+);
 
 interface ChipProps {
   label: string;
@@ -23,12 +34,14 @@ export function Chip({
   icon,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const revealChip = use(RevealChipContext);
   return (
     <Touchable
       role={role}
       label={label}
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={isSelected && role === "radio" ? revealChip : undefined}
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={18} color={isSelected ? "onPrimary" : "primary"} />}
@@ -47,15 +60,24 @@ interface ChipRowProps {
 /** A scrolling row of chips. Inside the screen margins, it extends to the edges of the screen. */
 export function ChipRow({ children, style }: ChipRowProps): ReactElement {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const overflow = layout.x + layout.width + SCREEN_MARGIN - windowWidth;
+    if (overflow > 0) scrollRef.current?.scrollTo({ x: overflow + SCREEN_MARGIN });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.row, style]}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <RevealChipContext value={revealChip}>{children}</RevealChipContext>
     </ScrollView>
   );
 }

@@ -8,9 +8,15 @@ import { logFailure } from "@/logging/logFailure";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
-import { createThemedStyles, radii, SCREEN_MARGIN } from "./theme";
+import { createThemedStyles, radii, SCREEN_MARGIN, tones } from "./theme";
 
-type ToastTone = "success" | "error";
+const TOAST_ICONS = {
+  success: "check-circle",
+  info: "information",
+  error: "alert-circle",
+} as const;
+
+type ToastTone = keyof typeof TOAST_ICONS;
 
 export function showToast(message: string, tone: ToastTone = "success"): void {
   Toast.show({ type: tone, text1: message });
@@ -30,7 +36,7 @@ function ToastCard({ tone, message }: { tone: ToastTone; message?: string }): Re
   if (!message) return null;
   return (
     <View style={styles.card}>
-      <Icon name={tone === "success" ? "check-circle" : "alert-circle"} color={tone} />
+      <Icon name={TOAST_ICONS[tone]} color={tones[tone].foreground} />
       <AppText variant="label" style={styles.message}>
         {message}
       </AppText>
@@ -40,6 +46,7 @@ function ToastCard({ tone, message }: { tone: ToastTone; message?: string }): Re
 
 const toastConfig: ToastConfig = {
   success: ({ text1, isVisible }) => isVisible && <ToastCard tone="success" message={text1} />,
+  info: ({ text1, isVisible }) => isVisible && <ToastCard tone="info" message={text1} />,
   error: ({ text1, isVisible }) => isVisible && <ToastCard tone="error" message={text1} />,
 };
 

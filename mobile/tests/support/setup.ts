@@ -9,5 +9,12 @@ jest.mock("react-native-keyboard-controller", () =>
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock"),
 );
+// expo-router's testing library installs this mock, which lacks useReducedMotion.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
 
+// Tests provoke failures on purpose, and their logs would bury the results.
+beforeEach(() => void jest.spyOn(console, "warn").mockImplementation(() => {}));
 beforeEach(() => AsyncStorage.clear());

@@ -1,1 +1,8 @@
-export { NotFoundScreen as default } from "@/ui/NotFoundScreen";
+import type { ReactElement } from "react";
+
+import { SettingsScreen } from "@/settings/components/SettingsScreen";
+import { clearAppData } from "@/startup/clearAppData";
+
+export default function SettingsRoute(): ReactElement {
+  return <SettingsScreen onClearData={clearAppData} />;
+}

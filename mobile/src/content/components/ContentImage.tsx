@@ -15,6 +15,7 @@ interface ContentImageProps {
   illustrationId?: string;
   /** The media path of an editor's photograph. It leads, and the illustration stands in if it fails to load. */
   photo?: string;
+  onPhotoError?: () => void;
   /** Shown when there is neither picture. */
   fallbackIcon?: IconName;
   /** Without it the picture is decorative. */
@@ -26,6 +27,7 @@ interface ContentImageProps {
 export function ContentImage({
   illustrationId,
   photo,
+  onPhotoError,
   fallbackIcon = "image-outline",
   label,
   style,
@@ -50,7 +52,10 @@ export function ContentImage({
           accessibilityLabel={label ?? ""}
           contentFit="cover"
           transition={isMotionReduced ? 0 : FADE_IN_MS}
-          onError={() => setFailedUri(photoUri)}
+          onError={() => {
+            setFailedUri(photoUri);
+            onPhotoError?.();
+          }}
           style={StyleSheet.absoluteFill}
         />
       )}

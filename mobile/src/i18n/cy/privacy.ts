@@ -1,4 +1,27 @@
 import type { privacy as english } from "../en/privacy";
 import type { WelshStrings } from "../welshStrings";
 
-export const privacy: WelshStrings<typeof english> = {};
+export const privacy: WelshStrings<typeof english> = {
+  title: "Hysbysiad preifatrwydd",
+  body: `Does gan Glannau ddim cyfrifon, hysbysebion nac olrhain.
+
+## Eich lleoliad
+Caiff rhybuddion parthau a theithiau eu cyfrifo ar y ffôn hwn. Nid yw eich llwybr byth yn cael ei anfon atom.
+
+Dim ond mewn adroddiad rydych yn ei gyflwyno y mae eich union leoliad yn cyrraedd ein gweinydd. I restru cofnodion diweddar gerllaw, mae’r ap yn anfon eich lleoliad wedi’i dalgrynnu i tua 1 km. Nid ydym yn ei gadw na’i gofnodi.
+
+Pan fyddwch ar-lein, daw’r map sylfaen gan Apple neu Google, a gallant weld pa ardal rydych yn edrych arni. I osgoi hynny, dewiswch y map all-lein o dan haenau’r map.
+
+## Eich adroddiadau
+Mae adroddiad yn cynnwys yr hyn a welsoch, ble a phryd, eich nodiadau a’ch lluniau, eich enw a’ch cyfeiriad e-bost. Caiff manylion cudd, fel y camera a’i leoliad, eu tynnu o’r lluniau.
+
+Mae ein gweinydd yn ei gadw ar gyfer y ganolfan cofnodion amgylcheddol leol neu, yn achos archaeoleg, ar gyfer Comisiwn Brenhinol Henebion Cymru. Gallant anfon e-bost atoch amdano.
+
+Gallant gyhoeddi’r cofnod a’i luniau, gyda’ch enw, o dan drwydded Creative Commons Priodoliad (CC BY). Ni chaiff eich cyfeiriad e-bost ei gyhoeddi. Dim ond fel sgwâr grid mawr y caiff cofnodion o rywogaethau sensitif eu cyhoeddi.
+
+## Eich dewisiadau
+- Newidiwch y caniatâd lleoliad a hysbysiadau yng ngosodiadau eich ffôn unrhyw bryd.
+- Gallwch olygu neu ddileu adroddiad nes iddo gael ei anfon. Wedi hynny, dim ond y copi ar y ffôn hwn sy’n cael ei ddileu.
+- Mae **Clirio data**, yn y Gosodiadau, yn dileu eich data o’r ffôn hwn.
+- I gael dileu eich enw a’ch cyfeiriad e-bost o adroddiad a anfonwyd, cysylltwch â’r ganolfan gofnodion a enwir arno.`,
+};

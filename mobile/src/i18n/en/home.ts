@@ -1,1 +1,19 @@
-export const home = {};
+export const home = {
+  dateNearPlace: "{{date}} · near {{place}}",
+  map: "Map",
+  mapPrompt: "Plan round the zones",
+  zonesNearby_one: "{{count}} zone near you",
+  zonesNearby_other: "{{count}} zones near you",
+  wildlife: "Wildlife",
+  wildlifePrompt: "What to see this month",
+  report: "Report",
+  reportPrompt: "A sighting or a site, even with no signal",
+  codes: "Codes",
+  archaeology: "Archaeology",
+  invasives: "Invasives",
+  tides: "Tides",
+  geology: "Geology & Industry",
+  safari: "Safari",
+  whoToCall: "Who to call",
+  whoToCallPrompt: "Coastguard, an injured animal, pollution",
+};

@@ -1,1 +1,24 @@
-export const privacy = {};
+export const privacy = {
+  title: "Privacy notice",
+  body: `Glannau has no accounts, adverts or tracking.
+
+## Your location
+Zone alerts and trips are worked out on this phone. Your track is never sent to us.
+
+Your exact position reaches our server only in a report that you submit. To list recent records near you, the app sends your position rounded to about 1 km. We don’t store or log it.
+
+When you are online, the base map comes from Apple or Google, who can see which area you look at. To avoid that, choose the offline map under the map’s layers.
+
+## Your reports
+A report holds what you saw, where and when, your notes and photos, your name and your email address. Hidden details, such as the camera and its position, are removed from photos.
+
+Our server keeps it for the local environmental records centre or, for archaeology, for the Royal Commission on the Ancient and Historical Monuments of Wales. They may email you about it.
+
+They may publish the record and its photos, with your name, under the Creative Commons Attribution licence (CC BY). Your email address is not published. Records of sensitive species are published only as a large grid square.
+
+## Your choices
+- Change location and notification access in your phone’s settings at any time.
+- Edit or delete a report until it is sent. Deleting a sent report removes only the copy on this phone.
+- **Clear data**, in Settings, removes your data from this phone.
+- To have your name and email address erased from a sent report, contact the records centre named on it.`,
+};

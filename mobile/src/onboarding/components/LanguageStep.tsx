@@ -1,0 +1,79 @@
+import { type Language, LANGUAGES } from "@glannau/core/content/localizedText";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { CoastPicture } from "@/content/components/CoastPicture";
+import { AppText } from "@/ui/AppText";
+import { Button } from "@/ui/Button";
+import { createThemedStyles, radii } from "@/ui/theme";
+import { lightTheme } from "@/ui/themeColors";
+
+const TITLE_OFFSET_FRACTION = 0.05;
+
+export function LanguageStep({
+  onChoose,
+}: {
+  onChoose: (language: Language) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const prompt = LANGUAGES.map((lng) => t("onboarding.chooseLanguage", { lng })).join(" · ");
+
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <StatusBar style="dark" />
+      <View style={[styles.picture, { paddingTop: insets.top + height * TITLE_OFFSET_FRACTION }]}>
+        <CoastPicture position={{ left: "42%", top: "0%" }} />
+        <AppText role="heading" variant="title" allowFontScaling={false} style={styles.appName}>
+          {t("common.appName")}
+        </AppText>
+      </View>
+      <View style={[styles.panel, { paddingBottom: insets.bottom + 20 }]}>
+        <View>
+          {LANGUAGES.map((lng) => (
+            <AppText
+              key={lng}
+              variant="heading"
+              color={lng === "cy" ? "text" : "textSecondary"}
+              accessibilityLanguage={lng}
+              style={styles.tagline}
+            >
+              {t("onboarding.tagline", { lng })}
+            </AppText>
+          ))}
+        </View>
+        <AppText variant="secondary" color="textSecondary" style={styles.prompt}>
+          {prompt}
+        </AppText>
+        {LANGUAGES.map((language) => (
+          <Button
+            key={language}
+            label={t(`common.languages.${language}`)}
+            onPress={() => onChoose(language)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { flexGrow: 1 },
+  picture: { flexGrow: 1, minHeight: 220, paddingHorizontal: 24 },
+  appName: { color: lightTheme.colors.text, fontSize: 50, lineHeight: 60 },
+  panel: {
+    gap: 12,
+    marginTop: -radii.sheet,
+    padding: 24,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  tagline: { fontSize: 23, lineHeight: 30 },
+  prompt: { marginTop: 8 },
+}));
