@@ -14,7 +14,7 @@ export const tideStationSchema = z.object({
 
 type TideStation = z.infer<typeof tideStationSchema>;
 
-export function isEventInRange({ time }: TideEvent, { startMs, endMs }: TimeRange): boolean {
+function isEventInRange({ time }: TideEvent, { startMs, endMs }: TimeRange): boolean {
   return Date.parse(time) >= startMs && Date.parse(time) < endMs;
 }
 

@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import path from "node:path";
 
 import type { TideEvent, TidePort } from "@glannau/core/content/tide";
@@ -8,15 +7,19 @@ import { Command, InvalidArgumentError } from "commander";
 import { addMonths, formatISO, parseISO } from "date-fns";
 import { z } from "zod";
 
-import { loadContentDirectory } from "../content/loadContentDirectory";
-import { isEventInRange, predictTideEvents, tideStationSchema } from "./predictTideEvents";
-import { writeTideEventsFile } from "./tideEventsFile";
+import { printLocalChanges } from "../cli/contentCommands/output";
+import { createDirectoryOption } from "../cli/contentCommands/paths";
+import { readJsonFile } from "../content/directory/textFiles";
+import { updateContentDirectory } from "../content/directory/updateContentDirectory";
+import { replaceTideEvents } from "../content/import/replaceTideEvents";
+import { predictTideEvents, tideStationSchema } from "./predictTideEvents";
 
 const STATIONS_FILE = "sources/tide-stations.json";
 const DEFAULT_MONTH_COUNT = 24;
 const MAX_MONTH_COUNT = 60;
 
 interface PredictTidesOptions {
+  directory: string;
   from: LocalDate;
   months: number;
   prune?: boolean;
@@ -47,9 +50,7 @@ async function predictPortEvents(
   stationsPath: string,
   range: TimeRange,
 ): Promise<TideEvent[]> {
-  const stations = z
-    .array(tideStationSchema)
-    .safeParse(JSON.parse(await readFile(stationsPath, "utf8")));
+  const stations = z.array(tideStationSchema).safeParse(await readJsonFile(stationsPath));
   if (!stations.success) throw new Error(`${stationsPath}: ${z.prettifyError(stations.error)}`);
 
   return ports.flatMap((port) => {
@@ -64,29 +65,30 @@ async function predictPortEvents(
   });
 }
 
-async function predictTides(directory: string, options: PredictTidesOptions): Promise<void> {
-  const { tidePorts, tideEvents } = await loadContentDirectory(directory);
-  const range = createTimeRange(options.from, options.months);
+async function predictTides({
+  directory,
+  from,
+  months,
+  prune,
+}: PredictTidesOptions): Promise<void> {
+  const range = createTimeRange(from, months);
   const stationsPath = path.join(directory, STATIONS_FILE);
-  const predictedEvents = await predictPortEvents(tidePorts, stationsPath, range);
-
-  const predictedPortIds = new Set(predictedEvents.map(({ portId }) => portId));
-  const retainedEvents = tideEvents
-    .filter((event) => !(predictedPortIds.has(event.portId) && isEventInRange(event, range)))
-    .filter((event) => !options.prune || Date.parse(event.time) >= range.startMs);
-
-  const filePath = await writeTideEventsFile(directory, [...retainedEvents, ...predictedEvents]);
-  console.log(
-    `Wrote ${filePath}: ${predictedEvents.length} rows predicted, ${retainedEvents.length} retained`,
-  );
+  const changes = await updateContentDirectory(directory, async ({ tidePorts, tideEvents }) => {
+    const predictedEvents = await predictPortEvents(tidePorts, stationsPath, range);
+    const retainedEvents = tideEvents.filter(
+      ({ time }) => !prune || Date.parse(time) >= range.startMs,
+    );
+    return { tideEvents: replaceTideEvents(retainedEvents, predictedEvents) };
+  });
+  printLocalChanges(directory, changes);
 }
 
 export function createPredictTidesCommand(): Command {
   return new Command("predict-tides")
     .description(`compute high and low waters from ${STATIONS_FILE} into tide-events.json`)
-    .argument("[directory]", "content directory", "content")
     .option("--from <date>", "first date, as YYYY-MM-DD", parseStartDate, getLondonDate(new Date()))
     .option("--months <count>", "number of months", parseMonthCount, DEFAULT_MONTH_COUNT)
     .option("--prune", "remove every row before --from")
+    .addOption(createDirectoryOption())
     .action(predictTides);
 }

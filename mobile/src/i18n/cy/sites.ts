@@ -38,7 +38,7 @@ export const sites: WelshStrings<typeof english> = {
   showList: "Dangos y rhestr",
   map: "Map o’r safleoedd",
   example: "Enghraifft",
-  reportNewFind: "Adrodd darganfyddiad newydd",
+  reportNewFind: "Adrodd safle newydd",
   empty: {
     title: "Dim safleoedd yma eto",
     message: "Daw safleoedd newydd pan fydd y canllaw’n diweddaru ar-lein.",
@@ -63,6 +63,6 @@ export const sites: WelshStrings<typeof english> = {
     coflein: "Y cofnod llawn ar Coflein",
     cofleinNote: "Cofnod Henebion Cenedlaethol Cymru, NPRN {{nprn}}",
     code: "Cod ymddygiad",
-    reportCondition: "Adrodd ar y cyflwr",
+    reportCondition: "Adrodd cyflwr",
   },
 };

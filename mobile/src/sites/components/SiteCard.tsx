@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ContentImage } from "@/content/components/ContentImage";
 import { ContentText } from "@/content/components/ContentText";
@@ -8,18 +8,17 @@ import { useContentText } from "@/content/useContentText";
 import { formatDistance } from "@/i18n/formatDistance";
 import { AppText } from "@/ui/AppText";
 import { PressableCard } from "@/ui/Card";
-import { createThemedStyles, radii } from "@/ui/theme";
 import { useIsLargeText } from "@/ui/useLayout";
 
 import { useCountyName } from "../hooks/useCountyName";
 import { useSitePicture } from "../hooks/useSitePicture";
 import { openSite } from "../siteLinks";
 import type { SiteListItem } from "../sortSites";
+import { PictureCaption } from "./PictureCaption";
 import { getCategoryName, SiteCategoryLabel } from "./SiteCategoryLabel";
 
 export function SiteCard({ site, distanceM }: SiteListItem): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const getText = useContentText();
   const isLargeText = useIsLargeText();
   const countyName = useCountyName(site);
@@ -36,14 +35,12 @@ export function SiteCard({ site, distanceM }: SiteListItem): ReactElement {
         location,
       ].join(", ")}
       onPress={() => openSite(site.id)}
-      style={[styles.card, !isLargeText && styles.row]}
+      style={styles.card}
     >
-      <ContentImage {...imageProps} style={isLargeText ? styles.widePicture : styles.thumbnail} />
-      {isExample && (
-        <View style={styles.exampleBadge}>
-          <AppText variant="caption" color="textSecondary">
-            {t("sites.example")}
-          </AppText>
+      {!isLargeText && (
+        <View style={styles.thumbnail}>
+          <ContentImage {...imageProps} style={StyleSheet.absoluteFill} />
+          {isExample && <PictureCaption text={t("sites.example")} style={styles.caption} />}
         </View>
       )}
       <View style={styles.text}>
@@ -58,19 +55,10 @@ export function SiteCard({ site, distanceM }: SiteListItem): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  card: { marginBottom: 10 },
-  row: { minHeight: 116, flexDirection: "row" },
+const styles = StyleSheet.create({
+  card: { minHeight: 116, flexDirection: "row", marginBottom: 10 },
   thumbnail: { width: "36%", maxWidth: 160 },
-  widePicture: { aspectRatio: 16 / 9 },
-  exampleBadge: {
-    position: "absolute",
-    top: 7,
-    left: 7,
-    paddingHorizontal: 7,
-    borderRadius: radii.tag,
-    backgroundColor: colors.surface,
-  },
-  text: { flexShrink: 1, justifyContent: "center", padding: 12 },
+  caption: { bottom: 8, left: 8 },
+  text: { flex: 1, justifyContent: "center", padding: 12 },
   name: { marginVertical: 3 },
-}));
+});

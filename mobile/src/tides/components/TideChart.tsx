@@ -15,8 +15,8 @@ const AXIS_LABEL_Y = 170;
 const AXIS_TIMES = ["06:00", "12:00", "18:00"];
 
 const CHART_COLORS = {
-  light: { night: "#12262B14", marker: "#C2452D" },
-  dark: { night: "#00000038", marker: "#FFA184" },
+  light: { water: "#3FB0BF47", night: "#1B3A6B17", marker: "#C2452D" },
+  dark: { water: "#6CCBD629", night: "#00000038", marker: "#FFA184" },
 };
 
 interface CurveSegmentProps {
@@ -25,7 +25,7 @@ interface CurveSegmentProps {
 }
 
 function CurveSegment({ levels, scale: { getX, getY } }: CurveSegmentProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const points = levels.map(
     ({ timeMs, heightM }) => `${getX(timeMs).toFixed(2)} ${getY(heightM).toFixed(2)}`,
   );
@@ -33,7 +33,7 @@ function CurveSegment({ levels, scale: { getX, getY } }: CurveSegmentProps): Rea
   const areaPath = `${linePath}V${CHART_HEIGHT}H${getX(levels[0].timeMs)}Z`;
   return (
     <G>
-      <Path d={areaPath} fill={colors.primary} fillOpacity={0.16} />
+      <Path d={areaPath} fill={CHART_COLORS[scheme].water} />
       <Path
         d={linePath}
         fill="none"
@@ -90,7 +90,7 @@ export function TideChart({
           textAnchor="middle"
           fontFamily={fonts.regular}
           fontSize={typography.caption.fontSize}
-          fill={colors.textSecondary}
+          fill={colors.text}
         >
           {time}
         </SvgText>

@@ -12,7 +12,7 @@ import { Card } from "@/ui/Card";
 import { getTimeAtFraction } from "../chartScale";
 import { formatTime } from "../formatTide";
 import { interpolateLevel, sampleCurve } from "../tideCurve";
-import { getDayRange, type Tide } from "../tideTable";
+import { getDayRange, getDayTides, type Tide } from "../tideTable";
 import { CHART_HEIGHT, TideChart } from "./TideChart";
 import { TideReading } from "./TideReading";
 
@@ -42,7 +42,8 @@ export function TideCurveCard({
   if (segments.length === 0) return null;
 
   const today = getLondonDate(now);
-  const heightsM = segments.flat().map(({ heightM }) => heightM);
+  const tides = getDayTides(table, date);
+  const heightsM = (tides.length > 1 ? tides : segments.flat()).map(({ heightM }) => heightM);
   const isDragging = draggedTimeMs !== undefined;
   const level =
     isDragging || date === today

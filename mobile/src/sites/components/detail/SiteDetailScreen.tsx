@@ -1,19 +1,20 @@
 import type { Site } from "@glannau/core/content/site";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ContentImage } from "@/content/components/ContentImage";
 import { ContentText } from "@/content/components/ContentText";
 import { useContentItem } from "@/content/contentStore";
 import { useContentText } from "@/content/useContentText";
-import { AppText } from "@/ui/AppText";
 import { Button } from "@/ui/Button";
 import { DetailScreen } from "@/ui/DetailScreen";
 import { NotFoundScreen } from "@/ui/NotFoundScreen";
+import { radii } from "@/ui/theme";
 
 import { useSitePicture } from "../../hooks/useSitePicture";
 import { openSiteReport } from "../../siteLinks";
+import { PictureCaption } from "../PictureCaption";
 import { LinksSection } from "./LinksSection";
 import { LocationSection } from "./LocationSection";
 import { SiteHeading } from "./SiteHeading";
@@ -26,7 +27,12 @@ function SiteDetail({ site }: { site: Site }): ReactElement {
   return (
     <DetailScreen
       title={getText(site, "name")}
-      picture={<ContentImage {...imageProps} style={styles.picture} />}
+      picture={
+        <View>
+          <ContentImage {...imageProps} style={styles.picture} />
+          {caption !== undefined && <PictureCaption text={caption} style={styles.caption} />}
+        </View>
+      }
       footer={
         site.kind === "archaeology" && (
           <Button
@@ -37,11 +43,6 @@ function SiteDetail({ site }: { site: Site }): ReactElement {
         )
       }
     >
-      {caption !== undefined && (
-        <AppText variant="caption" color="textSecondary" style={styles.caption}>
-          {caption}
-        </AppText>
-      )}
       <SiteHeading site={site} />
       <ContentText item={site} field="desc" />
       <VisitingSection site={site} />
@@ -58,5 +59,5 @@ export function SiteDetailScreen({ siteId }: { siteId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   picture: { width: "100%", aspectRatio: 1.15 },
-  caption: { marginVertical: -6 },
+  caption: { right: 12, bottom: radii.sheet + 8 },
 });
