@@ -3,7 +3,7 @@ import type { WelshStrings } from "../welshStrings";
 
 export const wildlife: WelshStrings<typeof english> = {
   title: "Bywyd gwyllt",
-  searchPlaceholder: "Enw Cymraeg, Saesneg neu wyddonol",
+  searchPlaceholder: "Cymraeg, Saesneg neu Ladin",
   thisMonth: "Y mis hwn",
   invasive: "Goresgynnol",
   speciesCount_zero: "{{count}} rhywogaeth",
@@ -55,12 +55,13 @@ export const wildlife: WelshStrings<typeof english> = {
     localitiesMap: "Map o’r lleoedd a restrir isod",
     showOnMap: "Dangos ar y map: {{name}}. {{access}}",
     facts: "Wyddoch chi?",
+    codeOfConduct: "Cod ymddygiad",
     conduct: "Gwylio heb niweidio",
     recentRecords: "Cofnodion diweddar gerllaw",
     recordCount: "{{date}} · Nifer: {{individualCount}}",
     gridSquare: "Sgwâr grid {{gridReference}}",
     sensitiveRecords: "Lleoliadau bras yw’r rhain, er mwyn gwarchod y rhywogaeth.",
-    report: "Anfon cofnod",
+    report: "Adrodd",
   },
   picture: {
     zoomIn: "Chwyddo",
@@ -72,7 +73,7 @@ export const wildlife: WelshStrings<typeof english> = {
   },
   compare: {
     title: "Ochr yn ochr",
-    action: "Cymharu ochr yn ochr",
+    action: "Cymharu",
     actionLabel: "Cymharu ochr yn ochr: {{name}}. {{difference}}",
     difference: "Sut i wahaniaethu",
     fieldMarks: "Nodweddion",
@@ -82,15 +83,15 @@ export const wildlife: WelshStrings<typeof english> = {
   identify: {
     title: "Beth welais i?",
     progress: "Cwestiwn {{questionNumber}} o {{questionCount}}",
-    skip: "Ddim yn siŵr, hepgor",
-    showMatches: "Dangos y canlyniadau",
+    skip: "Hepgor",
+    showMatches: "Gweld y rhestr",
     questions: {
       kind: "I beth roedd yn debyg?",
-      setting: "Ble’r oedd?",
-      sizeClass: "Pa mor fawr oedd?",
+      setting: "Ble gwelsoch chi ef?",
+      sizeClass: "Beth oedd ei faint?",
       colours: "Pa liwiau oedd amlycaf?",
     },
-    colourHint: "Dewiswch yr un, dau neu dri y sylwoch arnynt fwyaf.",
+    colourHint: "Dewiswch un neu fwy.",
     questionNames: { kind: "Math", setting: "Lle", sizeClass: "Maint", colours: "Lliwiau" },
     kinds: {
       gull: "Gwylan neu fôr-wennol",
@@ -180,6 +181,6 @@ export const wildlife: WelshStrings<typeof english> = {
       contain: "Peidiwch byth â’i symud i draeth arall na rhoi darnau yn y dŵr.",
       report: "Rhowch wybod, hyd yn oed os nad ydych yn siŵr.",
     },
-    report: "Adrodd am rywogaeth oresgynnol",
+    report: "Adrodd am un",
   },
 };

@@ -48,6 +48,7 @@ export const wildlife = {
     localitiesMap: "Map of the places listed below",
     showOnMap: "Show on the map: {{name}}. {{access}}",
     facts: "Did you know?",
+    codeOfConduct: "Code of conduct",
     conduct: "Watch without harm",
     recentRecords: "Recent records nearby",
     recordCount: "{{date}} · Count: {{individualCount}}",
@@ -83,7 +84,7 @@ export const wildlife = {
       sizeClass: "How big was it?",
       colours: "What colours stood out?",
     },
-    colourHint: "Choose the one, two or three that you noticed most.",
+    colourHint: "Choose one or more.",
     questionNames: { kind: "Kind", setting: "Place", sizeClass: "Size", colours: "Colours" },
     kinds: {
       gull: "Gull or tern",

@@ -40,7 +40,7 @@ export function SpeciesRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  picture: { aspectRatio: 3 / 2 },
+  picture: { aspectRatio: 4 / 3 },
   thumbnail: {
     width: 92,
     height: 92,

@@ -14,6 +14,7 @@ import { LargeTitle } from "@/ui/Header";
 import { Screen } from "@/ui/Screen";
 import { SearchField } from "@/ui/SearchField";
 import { radii } from "@/ui/theme";
+import { useIsLargeText } from "@/ui/useLayout";
 
 import { filterSpecies } from "../filterSpecies";
 import { useCurrentMonth } from "../hooks/useCurrentMonth";
@@ -28,6 +29,7 @@ function setThisMonth(isThisMonth: boolean): void {
 export function WildlifeScreen({ isThisMonth }: { isThisMonth: boolean }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const allSpecies = useContent().species;
   const currentMonth = useCurrentMonth();
   const [query, setQuery] = useState("");
@@ -87,7 +89,7 @@ export function WildlifeScreen({ isThisMonth }: { isThisMonth: boolean }): React
             />
             <SearchField
               value={query}
-              placeholder={t("wildlife.searchPlaceholder")}
+              placeholder={t(isLargeText ? "common.search" : "wildlife.searchPlaceholder")}
               onChangeText={setQuery}
             />
             <SpeciesFilterChips

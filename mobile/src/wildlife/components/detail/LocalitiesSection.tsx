@@ -1,3 +1,4 @@
+import type { Locality } from "@glannau/core/content/locality";
 import type { Species } from "@glannau/core/content/species";
 import { getPointsBounds, padBounds } from "@glannau/core/geo/bounds";
 import { router } from "expo-router";
@@ -13,11 +14,46 @@ import { CardList } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
 import { Section } from "@/ui/Section";
 import { Touchable } from "@/ui/Touchable";
+import { useIsLargeText } from "@/ui/useLayout";
 
 import { NumberBadge } from "../NumberBadge";
 
 const MAP_HEIGHT = 220;
 const MAP_PADDING_M = 22_000;
+
+interface LocalityRowProps {
+  locality: Locality;
+  markerNumber: number;
+}
+
+function LocalityRow({ locality, markerNumber }: LocalityRowProps): ReactElement {
+  const { t } = useTranslation();
+  const getText = useContentText();
+  const isLargeText = useIsLargeText();
+  return (
+    <Touchable
+      role="button"
+      label={t("wildlife.detail.showOnMap", {
+        name: getText(locality, "name"),
+        access: getText(locality, "access"),
+      })}
+      onPress={() =>
+        router.dismissTo({
+          pathname: "/map",
+          params: { lat: locality.lat, lon: locality.lon },
+        })
+      }
+      style={[styles.locality, !isLargeText && styles.row]}
+    >
+      <NumberBadge value={markerNumber} />
+      <View style={!isLargeText && styles.rowText}>
+        <ContentText item={locality} field="name" variant="bodyStrong" />
+        <ContentText item={locality} field="access" variant="secondary" color="textSecondary" />
+      </View>
+      {!isLargeText && <Icon name="map-outline" />}
+    </Touchable>
+  );
+}
 
 export function LocalitiesSection({ species }: { species: Species }): ReactElement | null {
   const { t } = useTranslation();
@@ -40,33 +76,7 @@ export function LocalitiesSection({ species }: { species: Species }): ReactEleme
           accessibilityLabel={t("wildlife.detail.localitiesMap")}
         />
         {localities.map((locality, index) => (
-          <Touchable
-            key={locality.id}
-            role="button"
-            label={t("wildlife.detail.showOnMap", {
-              name: getText(locality, "name"),
-              access: getText(locality, "access"),
-            })}
-            onPress={() =>
-              router.navigate({
-                pathname: "/map",
-                params: { lat: locality.lat, lon: locality.lon },
-              })
-            }
-            style={styles.row}
-          >
-            <NumberBadge value={index + 1} />
-            <View style={styles.text}>
-              <ContentText item={locality} field="name" variant="bodyStrong" />
-              <ContentText
-                item={locality}
-                field="access"
-                variant="secondary"
-                color="textSecondary"
-              />
-            </View>
-            <Icon name="map-outline" />
-          </Touchable>
+          <LocalityRow key={locality.id} locality={locality} markerNumber={index + 1} />
         ))}
       </CardList>
     </Section>
@@ -74,12 +84,7 @@ export function LocalitiesSection({ species }: { species: Species }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 12,
-  },
-  text: { flex: 1 },
+  locality: { gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  row: { flexDirection: "row", alignItems: "center" },
+  rowText: { flex: 1 },
 });

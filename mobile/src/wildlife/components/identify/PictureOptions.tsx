@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { ContentImage } from "@/content/components/ContentImage";
 import { AppText } from "@/ui/AppText";
 import { Grid } from "@/ui/Grid";
+import { radii } from "@/ui/theme";
 import { useColumnCount } from "@/ui/useLayout";
 
 import { OptionCard } from "./OptionCard";
@@ -28,6 +29,7 @@ export function PictureOptions<Value extends string>({
   onSelect,
 }: PictureOptionsProps<Value>): ReactElement {
   const columnCount = useColumnCount(MIN_OPTION_WIDTH, maxColumnCount);
+  const isList = columnCount === 1;
   return (
     <Grid columnCount={columnCount} gap={8}>
       {values.map((value) => (
@@ -37,9 +39,16 @@ export function PictureOptions<Value extends string>({
           label={getLabel(value)}
           isSelected={value === selectedValue}
           onPress={() => onSelect(value)}
+          style={isList && styles.row}
         >
-          <ContentImage illustrationId={getIllustrationId(value)} style={styles.picture} />
-          <AppText variant={columnCount > 2 ? "captionStrong" : "label"} style={styles.label}>
+          <ContentImage
+            illustrationId={getIllustrationId(value)}
+            style={isList ? styles.thumbnail : styles.picture}
+          />
+          <AppText
+            variant={columnCount > 2 ? "captionStrong" : "label"}
+            style={isList ? styles.rowLabel : styles.label}
+          >
             {getLabel(value)}
           </AppText>
         </OptionCard>
@@ -49,6 +58,9 @@ export function PictureOptions<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 10, padding: 8 },
+  thumbnail: { width: 76, height: 76, borderRadius: radii.thumbnail },
+  rowLabel: { flex: 1 },
   picture: { aspectRatio: 4 / 3 },
   label: { marginVertical: "auto", paddingHorizontal: 6, paddingVertical: 7, textAlign: "center" },
 });

@@ -9,11 +9,7 @@ import { NavigationHeader } from "@/ui/Header";
 import { NotFoundScreen } from "@/ui/NotFoundScreen";
 import { Screen } from "@/ui/Screen";
 
-import {
-  AnnotatedIllustration,
-  getFallbackPhoto,
-  ILLUSTRATION_ASPECT_RATIO,
-} from "../AnnotatedIllustration";
+import { AnnotatedIllustration, getFallbackPhoto } from "../AnnotatedIllustration";
 import { FieldMarkList } from "../FieldMarkList";
 import { PhotoCredit } from "../PhotoCredit";
 import { ZoomablePhoto } from "./ZoomablePhoto";
@@ -21,8 +17,11 @@ import { ZoomableView } from "./ZoomableView";
 
 const MAX_CAPTION_HEIGHT_FRACTION = 0.3;
 
+/** The subject and its badges lie inside the central square of an illustration. */
+const SUBJECT_ASPECT_RATIO = 1;
+
 /** Badges grow with the picture, so they start small. */
-const BADGE_SCALE = 0.7;
+const BADGE_SCALE = 0.8;
 
 interface SpeciesPictureScreenProps {
   speciesId: string;
@@ -63,7 +62,7 @@ export function SpeciesPictureScreen({
   return (
     <Screen header={header} footer={caption}>
       <ZoomableView
-        aspectRatio={ILLUSTRATION_ASPECT_RATIO}
+        aspectRatio={SUBJECT_ASPECT_RATIO}
         renderPicture={({ height }) => (
           <AnnotatedIllustration
             species={species}
