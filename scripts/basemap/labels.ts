@@ -11,7 +11,7 @@ import { getWorldSize, type Size } from "@glannau/core/geo/viewport";
 import { type Font, FONTS, measureTextWidth } from "./fonts";
 
 /** A rectangle on the world at one zoom, in points. */
-export interface Box extends Size {
+interface Box extends Size {
   left: number;
   top: number;
 }

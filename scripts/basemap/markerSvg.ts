@@ -57,7 +57,7 @@ function createMarkerBodies({ scheme, colors, zoneColors }: Theme): Record<strin
     (_, index) =>
       [getNumberImageName(index + 1), createDisc(colors.primary, createNumber(index + 1))] as const,
   );
-  const sealGlyph = `<path d="${SEAL_GLYPH_PATH}" fill-rule="evenodd" transform="scale(0.85) translate(-12 -12)"/>`;
+  const sealGlyph = `<path d="${SEAL_GLYPH_PATH}" transform="scale(0.85) translate(-12 -12)"/>`;
 
   return {
     seabirdNesting: createDisc(zoneColors.seabirdNesting, createGlyph("bird")),

@@ -29,16 +29,6 @@ export function getGeometryBounds(geometry: PolygonGeometry | LineGeometry): Bou
   return getPointsBounds(coordinates.map(toLatLon));
 }
 
-/** Returns the smallest box that holds every box of `boundsList`, which must not be empty. */
-export function mergeBounds(boundsList: readonly Bounds[]): Bounds {
-  return getPointsBounds(
-    boundsList.flatMap(({ west, south, east, north }) => [
-      { lat: south, lon: west },
-      { lat: north, lon: east },
-    ]),
-  );
-}
-
 export function getBoundsCenter({ west, south, east, north }: Bounds): LatLon {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }

@@ -4,7 +4,7 @@ import { isPointInBounds } from "./bounds";
 import type { Bounds, LatLon } from "./geometry";
 
 /** A position on the British National Grid (EPSG:27700). */
-export interface GridPosition {
+interface GridPosition {
   eastingM: number;
   northingM: number;
 }

@@ -36,8 +36,8 @@ class StoredTileGrid extends GridLayer {
       width: TILE_SIZE_PX,
       height: TILE_SIZE_PX,
     });
-    // Tiles overlap by a pixel, because a fractional zoom leaves hairline gaps between them.
-    canvas.style.minWidth = canvas.style.minHeight = `${this.getTileSize().x + 1}px`;
+    // Closes the hairline gaps between tiles at a fractional zoom, as Leaflet does for images.
+    canvas.style.mixBlendMode = "plus-lighter";
     drawTile(canvas, this.directory, coords).then(() => done(undefined, canvas), done);
     return canvas;
   }

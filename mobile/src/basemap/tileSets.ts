@@ -44,7 +44,7 @@ async function unpackTileSet(name: TileSetName): Promise<void> {
 }
 
 /** Unpacks the tile set unless this version is already stored. A failure sets its status to `failed`. */
-export async function prepareTileSet(name: TileSetName): Promise<void> {
+async function prepareTileSet(name: TileSetName): Promise<void> {
   if (tileSets[name].status === "unpacking") return;
 
   try {
@@ -57,6 +57,13 @@ export async function prepareTileSet(name: TileSetName): Promise<void> {
     logFailure(`unpack the ${name} basemap`, error);
     tileSets[name].status = "failed";
   }
+}
+
+/** Prepares `firstName` and then the other tile set, so that a theme change at dusk blanks no map. */
+export async function prepareTileSets(firstName: TileSetName): Promise<void> {
+  await prepareTileSet(firstName);
+  if (tileSets[firstName].status === "ready")
+    await prepareTileSet(firstName === "light" ? "dark" : "light");
 }
 
 export function useTileSet(name: TileSetName): TileSet {

@@ -22,7 +22,7 @@ export interface MapLine {
   isDashed?: boolean;
 }
 
-export type MarkerIcon =
+type MarkerIcon =
   | ZoneType
   | "archaeology"
   | "shipwreck"

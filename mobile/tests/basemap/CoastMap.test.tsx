@@ -95,7 +95,7 @@ describe("base", () => {
 });
 
 describe("unpacking", () => {
-  it("writes a shared image to each of its tile paths", async () => {
+  it("writes a shared image to each of its tile paths, current theme first", async () => {
     services.tileStore.isComplete.mockReturnValue(false);
 
     await renderMap();
@@ -103,6 +103,8 @@ describe("unpacking", () => {
     expect(services.tileStore.writeTile.mock.calls).toEqual([
       ["light", "11/990/680", SEA_PNG],
       ["light", "11/990/681", SEA_PNG],
+      ["dark", "11/990/680", SEA_PNG],
+      ["dark", "11/990/681", SEA_PNG],
     ]);
   });
 
@@ -130,6 +132,12 @@ describe("unpacking", () => {
 
     it("does not mark the tiles complete", () => {
       expect(services.tileStore.markComplete).not.toHaveBeenCalled();
+    });
+
+    it("lets the user close the message", () => {
+      fireEvent.press(screen.getByRole("button", { name: "Close" }));
+
+      expect(screen.queryByText(/couldn’t prepare the offline map/)).toBeNull();
     });
 
     it("shows the tiles after Retry", async () => {

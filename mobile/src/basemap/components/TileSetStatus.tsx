@@ -1,13 +1,13 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/ui/AppText";
-import { Banner } from "@/ui/Banner";
+import { Button } from "@/ui/Button";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { createThemedStyles, radii, SCREEN_MARGIN, useTheme } from "@/ui/theme";
 
-import { prepareTileSet, useTileSet } from "../tileSets";
+import { prepareTileSets, useTileSet } from "../tileSets";
 
 /** Floats over a map while the bundled basemap is being unpacked, or if that failed. */
 export function TileSetStatus({ topInset }: { topInset: number }): ReactElement {
@@ -15,22 +15,33 @@ export function TileSetStatus({ topInset }: { topInset: number }): ReactElement 
   const styles = useStyles();
   const { scheme } = useTheme();
   const { status, unpackedPercentage } = useTileSet(scheme);
+  const [isFailureDismissed, setIsFailureDismissed] = useState(false);
 
   return (
     <View style={[styles.container, { top: topInset }]}>
       {status === "unpacking" && (
-        <View style={styles.progress}>
+        <View style={styles.card}>
           <AppText variant="captionStrong">{t("basemap.preparing")}</AppText>
           <ProgressBar label={t("basemap.preparing")} fraction={unpackedPercentage / 100} />
         </View>
       )}
-      {status === "failed" && (
-        <Banner
-          tone="error"
-          icon="map-marker-alert-outline"
-          message={t("basemap.preparationFailed")}
-          action={{ label: t("common.retry"), onPress: () => void prepareTileSet(scheme) }}
-        />
+      {status === "failed" && !isFailureDismissed && (
+        <View role="alert" style={styles.card}>
+          <AppText variant="captionStrong">{t("basemap.preparationFailed")}</AppText>
+          <View style={styles.actions}>
+            <Button
+              isCompact
+              label={t("common.retry")}
+              onPress={() => void prepareTileSets(scheme)}
+            />
+            <Button
+              isCompact
+              variant="text"
+              label={t("common.close")}
+              onPress={() => setIsFailureDismissed(true)}
+            />
+          </View>
+        </View>
       )}
     </View>
   );
@@ -44,8 +55,9 @@ const useStyles = createThemedStyles(({ colors, shadow }) => ({
     marginTop: 12,
     pointerEvents: "box-none",
   },
-  progress: {
+  card: {
     alignSelf: "center",
+    maxWidth: "100%",
     gap: 8,
     paddingHorizontal: 16,
     paddingVertical: 12,
@@ -53,4 +65,5 @@ const useStyles = createThemedStyles(({ colors, shadow }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadow,
   },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 4 },
 }));

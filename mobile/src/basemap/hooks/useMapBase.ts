@@ -6,7 +6,7 @@ import type { MapViewProps } from "@/services/mapView";
 import { getServices } from "@/services/services";
 import { useTheme } from "@/ui/theme";
 
-import { prepareTileSet, useTileSet } from "../tileSets";
+import { prepareTileSets, useTileSet } from "../tileSets";
 
 /** Returns the base to draw: the platform's when online, unless the user chose the bundled one. */
 export function useMapBase(): Pick<MapViewProps, "base" | "tileDirectory"> {
@@ -16,7 +16,7 @@ export function useMapBase(): Pick<MapViewProps, "base" | "tileDirectory"> {
   const { status } = useTileSet(scheme);
 
   // Unpacked even when online, so that the tiles are ready when the signal drops.
-  useEffect(() => void prepareTileSet(scheme), [scheme]);
+  useEffect(() => void prepareTileSets(scheme), [scheme]);
 
   const { hasPlatformMap, tileStore } = getServices();
   if (hasPlatformMap && isOnline && baseMap === "automatic") return { base: "platform" };

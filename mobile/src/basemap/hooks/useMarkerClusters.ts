@@ -1,15 +1,17 @@
 import { toCoordinate } from "@glannau/core/geo/coordinates";
+import { TILE_SIZE_PT } from "@glannau/core/geo/viewport";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import Supercluster from "supercluster";
 
 import type { MapMarker } from "@/services/mapView";
-import { TILE_SIZE_PT } from "@glannau/core/geo/viewport";
-
-import { MARKER_SIZE_PT } from "../markerStyle";
 
 /** Below the map's greatest zoom, so that every cluster can be opened. */
 const MAX_CLUSTER_ZOOM = 13;
+/** A little more than the diameter of a marker's disc. */
+const CLUSTER_RADIUS_PT = 36;
+/** A map view that was sent to zoom 11 may report 10.99. */
+const ZOOM_TOLERANCE = 0.1;
 
 interface ClusteredMarker extends MapMarker {
   /** For a cluster, the zoom at which it splits. */
@@ -20,7 +22,7 @@ function createClusterIndex(
   markers: readonly MapMarker[],
 ): Supercluster<{ marker: MapMarker }, object> {
   return new Supercluster<{ marker: MapMarker }, object>({
-    radius: MARKER_SIZE_PT,
+    radius: CLUSTER_RADIUS_PT,
     extent: TILE_SIZE_PT,
     maxZoom: MAX_CLUSTER_ZOOM,
   }).load(
@@ -39,7 +41,7 @@ function createClusterIndex(
 export function useMarkerClusters(markers: readonly MapMarker[], zoom: number): ClusteredMarker[] {
   const { t } = useTranslation();
   const index = useMemo(() => createClusterIndex(markers), [markers]);
-  const zoomLevel = Math.round(zoom);
+  const zoomLevel = Math.floor(zoom + ZOOM_TOLERANCE);
 
   return useMemo(
     () =>
