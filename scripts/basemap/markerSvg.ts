@@ -1,5 +1,7 @@
 import { createRequire } from "node:module";
 
+import { ZONE_TYPES } from "@glannau/core/content/zone";
+
 import {
   getNumberImageName,
   MARKER_SIZE_PT,
@@ -7,7 +9,7 @@ import {
   PLACE_MARKER_STYLES,
 } from "../../mobile/src/basemap/markerStyle";
 import type { Theme } from "../../mobile/src/ui/themeColors";
-import { SEAL_GLYPH_PATH } from "../../mobile/src/zones/sealGlyph";
+import { SEAL_GLYPH_PATH, ZONE_GLYPH_NAMES } from "../../mobile/src/zones/sealGlyph";
 import { createTextElement, type Font, FONTS } from "./fonts";
 
 const require = createRequire(new URL("../../mobile/", import.meta.url));
@@ -29,6 +31,8 @@ const GLYPH_SIZE_PT = 17;
 const NUMBER_SIZE_PT = 13;
 
 // Every element below is centred on the origin.
+
+const SEAL_GLYPH = `<path d="${SEAL_GLYPH_PATH}" transform="scale(0.85) translate(-12 -12)"/>`;
 
 function createGlyph(glyphName: string): string {
   const character = String.fromCodePoint(CODE_POINTS[glyphName]);
@@ -57,20 +61,16 @@ function createMarkerBodies({ scheme, colors, zoneColors }: Theme): Record<strin
     (_, index) =>
       [getNumberImageName(index + 1), createDisc(colors.primary, createNumber(index + 1))] as const,
   );
-  const sealGlyph = `<path d="${SEAL_GLYPH_PATH}" transform="scale(0.85) translate(-12 -12)"/>`;
+  const zoneBodies = ZONE_TYPES.map((type) => {
+    const glyph = type === "seal" ? SEAL_GLYPH : createGlyph(ZONE_GLYPH_NAMES[type]);
+    return [type, createDisc(zoneColors[type], glyph)] as const;
+  });
 
   return {
-    seabirdNesting: createDisc(zoneColors.seabirdNesting, createGlyph("bird")),
-    seal: createDisc(zoneColors.seal, sealGlyph),
-    priorityWildlife: createDisc(zoneColors.priorityWildlife, createGlyph("paw")),
-    slowMinSpeed: createDisc(zoneColors.slowMinSpeed, createGlyph("speedometer-slow")),
-    harbour: createDisc(zoneColors.harbour, createGlyph("anchor")),
-    defence: createDisc(zoneColors.defence, createGlyph("flag")),
-    porpoiseCaution: createDisc(zoneColors.porpoiseCaution, createGlyph("dolphin")),
     pin: createHalo(colors.error, 'circle r="8"'),
     position: createHalo(colors.primary, 'circle r="7"'),
     heading: createHalo(colors.primary, 'path d="M0 -13L10 10L0 5L-10 10Z"'),
-    ...Object.fromEntries([...placeBodies, ...numberBodies]),
+    ...Object.fromEntries([...zoneBodies, ...placeBodies, ...numberBodies]),
   };
 }
 

@@ -39,6 +39,7 @@ export function createUserMarker(
     image: MARKER_IMAGES[scheme][headingDeg === undefined ? "position" : "heading"],
     sizePt: MARKER_SIZE_PT,
     rotationDeg: headingDeg,
-    zIndex: 2,
+    // The dot lies under other markers, so that it never blocks a tap on one.
+    zIndex: headingDeg === undefined ? 0 : 2,
   };
 }

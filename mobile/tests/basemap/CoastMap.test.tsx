@@ -188,3 +188,10 @@ it("passes a tap on the user's marker to the map beneath it", async () => {
 
   expect(onPress).toHaveBeenCalledWith(SKOMER.point);
 });
+
+it("draws the user's dot under a marker at the same point", async () => {
+  await renderMap({ markers: [SKOMER], userPosition: { point: SKOMER.point } });
+
+  const [skomerMarker, userMarker] = services.MapView.getProps().markers;
+  expect(userMarker.zIndex).toBeLessThan(skomerMarker.zIndex);
+});
