@@ -112,6 +112,12 @@ defineScreen("report-form-archaeology", {
   ...SITE_FORM,
   prepare: (page, t) => clickButton(page, t("reports.form.submit")),
 });
+defineScreen("report-form-far-from-site", {
+  ...SITE_FORM,
+  device: { position: { lat: 51.672, lon: -4.696, accuracyM: 8 } },
+  prepare: (page, t) =>
+    page.getByText(t("reports.location.useSitePosition")).scrollIntoViewIfNeeded(),
+});
 defineScreen("report-form-edit", {
   path: "/report/new?localId=report-1",
   device: { isOnline: false },

@@ -6,6 +6,14 @@ import { ReportFormScreen } from "@/reports/components/form/ReportFormScreen";
 type ReportFormParams = Partial<Record<"localId" | "type" | "speciesId" | "siteId", string>>;
 
 export default function ReportFormRoute(): ReactElement {
-  const params = useLocalSearchParams<ReportFormParams>();
-  return <ReportFormScreen key={params.localId} {...params} />;
+  const { localId, type, speciesId, siteId } = useLocalSearchParams<ReportFormParams>();
+  return (
+    <ReportFormScreen
+      key={localId}
+      localId={localId}
+      type={type}
+      speciesId={speciesId}
+      siteId={siteId}
+    />
+  );
 }

@@ -153,6 +153,9 @@ export const reports: WelshStrings<typeof english> = {
       unavailable:
         "All Glannau ddim defnyddio eich lleoliad. Trowch y lleoliad ymlaen, neu defnyddiwch y map.",
     },
+    lowAccuracy: "Lleoliad bras yw hwn. Arhoswch am un gwell, neu nodwch y man ar y map.",
+    farFromSite: "Mae’r man hwn {{distance}} o’r safle a ddewiswyd.",
+    useSitePosition: "Defnyddio lleoliad y safle",
     pickerTitle: "Tapiwch i osod y pin",
     pickerMap: "Map i ddewis y lleoliad",
     pickerHint: "Tapiwch y map i nodi’r man.",

@@ -54,7 +54,7 @@ export function useFormExit({ baseReport, isNew, form, storage }: FormExitOption
 
   /** Goes back, once, if `finish` resolves to true. */
   async function leaveForm(finish: () => Promise<boolean>): Promise<void> {
-    if (isLeavingRef.current) return;
+    if (isLeavingRef.current || storage.isFinished()) return;
 
     isLeavingRef.current = true;
     if (await finish()) navigateBack();

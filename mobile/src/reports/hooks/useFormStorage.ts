@@ -12,6 +12,8 @@ export interface FormStorage {
   submitValues: (values: ReportValues) => Promise<boolean>;
   /** Deletes a draft, or restores a submitted report. */
   discardValues: () => Promise<boolean>;
+  /** Returns true once the values are submitted or discarded. Every later action does nothing. */
+  isFinished: () => boolean;
 }
 
 /** Stores the form that opened `baseReport`, and pauses that report's upload while it is open. */
@@ -41,6 +43,7 @@ export function useFormStorage(baseReport: Report): FormStorage {
 
   return {
     saveStatus,
+    isFinished: () => isFinishedRef.current,
     saveValues: (values) => runWrite(() => saveDraft(baseReport, values), false),
     submitValues: (values) => runWrite(() => submitReport(baseReport, values), true),
     discardValues: () =>

@@ -15,6 +15,7 @@ import { LocationMap, LocationText } from "../LocationSummary";
 import { LocationPicker } from "../pickers/LocationPicker";
 import { FormSection, type SectionProps } from "./FormSection";
 import { LocationPrompt } from "./LocationPrompt";
+import { PositionWarning } from "./PositionWarning";
 import { TimeRow } from "./TimeRow";
 
 interface LocationSectionProps extends SectionProps {
@@ -75,6 +76,14 @@ export function LocationSection({ ref, form, isNew }: LocationSectionProps): Rea
         />
       </CardList>
       <FieldError message={errors.observedAt} />
+      {point && (
+        <PositionWarning
+          point={point}
+          accuracyM={values.accuracyM}
+          site={site}
+          onUseSite={confirmPin}
+        />
+      )}
       {isMapOpen && (
         <LocationPicker
           initialPoint={point ?? site}

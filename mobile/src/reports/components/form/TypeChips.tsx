@@ -1,5 +1,5 @@
 import { REPORT_TYPES } from "@glannau/core/reports/report";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useContentItem } from "@/content/contentStore";
@@ -11,11 +11,9 @@ import type { ReportFormState } from "../../hooks/useReportForm";
 export function TypeChips({ form }: { form: ReportFormState }): ReactElement {
   const { t } = useTranslation();
   const species = useContentItem("species", form.values.speciesId);
-  // The row scrolls, so the type that the form opens with comes first, where it is always visible.
-  const [types] = useState(() => [...new Set([form.values.type, ...REPORT_TYPES])]);
   return (
     <ChipRow>
-      {types.map((type) => (
+      {REPORT_TYPES.map((type) => (
         <Chip
           key={type}
           label={t(`reports.types.${type}`)}

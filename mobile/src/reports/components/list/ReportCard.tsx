@@ -49,7 +49,7 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
         {!isLargeText && <ReportPicture report={report} style={styles.picture} />}
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <AppText variant="name" style={styles.title}>
+            <AppText variant="name" style={[styles.title, isLargeText && styles.fullWidthTitle]}>
               {getTitle(report)}
             </AppText>
             <StatusTag status={status} />
@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 4,
   },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 135 },
+  fullWidthTitle: { flexBasis: "100%" },
 });

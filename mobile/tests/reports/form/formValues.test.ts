@@ -1,0 +1,65 @@
+import { getContent } from "@/content/contentStore";
+import {
+  createInitialValues,
+  getTypeChanges,
+  isConsentInvalidated,
+  parseCount,
+} from "@/reports/form/formValues";
+
+import { createValues } from "../factories";
+
+const content = getContent();
+const NO_CONTACT = { contactName: "", contactEmail: "" };
+const ABERDARON = { lat: 52.804, lon: -4.711 };
+
+it.each([
+  [{}, { type: "wildlife" }],
+  [{ speciesId: "puffin" }, { type: "wildlife", speciesId: "puffin" }],
+  [{ speciesId: "wireweed" }, { type: "invasive", speciesId: "wireweed" }],
+  [
+    { type: "safariBig5", speciesId: "chough" },
+    { type: "safariBig5", speciesId: "chough" },
+  ],
+  [
+    { type: "invasive", speciesId: "puffin" },
+    { type: "wildlife", speciesId: "puffin" },
+  ],
+  [{ siteId: "albion" }, { type: "archaeology", siteId: "albion" }],
+  [{ type: "fossil", speciesId: "dragon", siteId: "atlantis" }, { type: "wildlife" }],
+])("opens the parameters %j as %j", (params, expectedValues) => {
+  const { type, speciesId, siteId } = createInitialValues(params, content, NO_CONTACT, new Date());
+
+  expect({ type, speciesId, siteId }).toEqual(expectedValues);
+});
+
+it("clears a native species when the type changes to invasive", () => {
+  const puffin = content.species.find(({ id }) => id === "puffin");
+
+  expect(getTypeChanges("invasive", puffin)).toStrictEqual({
+    type: "invasive",
+    speciesId: undefined,
+  });
+});
+
+it.each([
+  ["a move to another centre's Area", {}, ABERDARON, true],
+  ["a change to archaeology", {}, { type: "archaeology" }, true],
+  ["a move within Pembrokeshire", {}, { lat: 51.672, lon: -4.696 }, false],
+  ["the first position", { lat: undefined, lon: undefined }, ABERDARON, false],
+])(
+  "decides whether consent is needed again after %s",
+  (_description, overrides, changes, expected) => {
+    expect(isConsentInvalidated(createValues(overrides), changes, content.areas)).toBe(expected);
+  },
+);
+
+it.each([
+  ["12", 12],
+  [" 007 ", 7],
+  ["", undefined],
+  ["1.5", 0],
+  ["-3", 0],
+  ["1e3", 0],
+])("parses the count %j as %j", (text, expectedCount) => {
+  expect(parseCount(text)).toBe(expectedCount);
+});

@@ -1,0 +1,201 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+
+import { loadReports } from "@/reports/reportLifecycle";
+import { getReports } from "@/reports/reportStore";
+
+import { renderApp } from "../support/renderApp";
+import { installTestServices } from "../support/services";
+import { createReport } from "./factories";
+import { writeStoredReport } from "./storeSupport";
+
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+
+const CONTACT = { contactName: "Test Recorder", contactEmail: "recorder@example.org" };
+const MARTINS_HAVEN = { lat: 51.7325, lon: -5.2505 };
+const CARDIFF = { lat: 51.4816, lon: -3.1791, accuracyM: 3 };
+
+let services;
+
+const pressButton = (name) => act(async () => fireEvent.press(screen.getByLabelText(name)));
+const typeText = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const emitFix = (fix) => act(async () => services.location.emitFix(fix));
+const openSealForm = () => renderApp("/report/new?speciesId=grey-seal", CONTACT);
+
+async function openStoredReport(path, overrides, preferences = {}) {
+  await writeStoredReport(createReport({ observedAt: "2027-07-01T08:30:00.000Z", ...overrides }));
+  await loadReports();
+  await renderApp(path, preferences);
+}
+
+async function placePin(point) {
+  await pressButton("Choose on the map");
+  await act(async () => services.MapView.getProps().onPress(point));
+  await pressButton("Use this spot");
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date("2027-07-10T12:00:00Z") });
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+  services = installTestServices();
+  services.network.setConnected(false);
+  await loadReports();
+});
+
+it("shows the accuracy of fixes at ±1400 m, ±65 m and ±8 m, and submits the last", async () => {
+  await openSealForm();
+
+  for (const accuracyM of [1400, 65, 8]) {
+    await emitFix({ ...MARTINS_HAVEN, accuracyM });
+    expect(screen.getByText(new RegExp(`GPS ±${accuracyM}\\sm`))).toBeOnTheScreen();
+  }
+  await pressButton(/^I agree/);
+  await pressButton("Submit report");
+
+  expect(getReports()).toMatchObject([{ status: "queued", ...MARTINS_HAVEN, accuracyM: 8 }]);
+});
+
+it.each([
+  [{ lat: 51.672, lon: -4.696 }, "SN 136 004 · Map pin"],
+  [{ lat: 51.7365, lon: -5.296 }, "SM 725 093 · Map pin"],
+])("keeps a pin at %j, shown as %s, when a fix arrives", async (point, expectedText) => {
+  await openSealForm();
+
+  await placePin(point);
+  await emitFix(CARDIFF);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(getReports()).toMatchObject([{ status: "draft", ...point }]);
+});
+
+it("keeps the position and time when the notes are edited later in Cardiff", async () => {
+  await openStoredReport("/report/new?localId=a");
+
+  await emitFix(CARDIFF);
+  await typeText("Notes", "One was a pup");
+  await pressButton("Save changes");
+
+  expect(getReports()).toMatchObject([
+    { notes: "One was a pup", ...MARTINS_HAVEN, observedAt: "2027-07-01T08:30:00.000Z" },
+  ]);
+});
+
+it("offers a site's own position when the phone is far from it", async () => {
+  await renderApp("/report/new?siteId=albion");
+  await emitFix(CARDIFF);
+
+  await pressButton("Use the site’s location");
+
+  expect(getReports()).toMatchObject([
+    { lat: expect.closeTo(51.73, 1), lon: expect.closeTo(-5.23, 1) },
+  ]);
+});
+
+it("stores 00:30 on 1 July in UTC, and shows it as 1 July", async () => {
+  await openSealForm();
+
+  await pressButton("Change the date and time");
+  await act(async () =>
+    services.DatePicker.mock.lastCall[0].onConfirm(new Date("2027-07-01T00:30:00+01:00")),
+  );
+
+  expect(getReports()[0].observedAt).toBe("2027-06-30T23:30:00.000Z");
+  expect(screen.getByText("Thursday 1 July, 00:30")).toBeOnTheScreen();
+});
+
+it("lists a refused report under its date in Wales, with the reason in Welsh", async () => {
+  await openStoredReport(
+    "/reports",
+    { observedAt: "2027-06-30T23:30:00.000Z", status: "failed", error: "dateTooOld" },
+    { language: "cy" },
+  );
+
+  expect(screen.getByText("Dydd Iau 1 Gorffennaf")).toBeOnTheScreen();
+  expect(screen.getByText("Rhaid i’r dyddiad fod o fewn y flwyddyn ddiwethaf")).toBeOnTheScreen();
+});
+
+it("keeps the form open, and does not say saved, if storage is full at Submit", async () => {
+  await openSealForm();
+  await emitFix(MARTINS_HAVEN);
+  await pressButton(/^I agree/);
+  expect(screen.getByText("Draft saved")).toBeOnTheScreen();
+
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error("Storage is full"));
+  await pressButton("Submit report");
+
+  expect(
+    screen.getByText("Not saved. Free up space on your phone and try again."),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText("Draft saved")).toBeNull();
+  expect(getReports()[0].status).toBe("draft");
+
+  await pressButton("Submit report");
+  expect(getReports()[0].status).toBe("queued");
+});
+
+it("leaves no draft after only a GPS fix and a cancelled photo picker", async () => {
+  services.photos.pickPhotos.mockResolvedValue([]);
+  await openSealForm();
+
+  await emitFix(MARTINS_HAVEN);
+  await pressButton("Library");
+  expect(getReports()).toHaveLength(1);
+  await pressButton("Close");
+
+  expect(getReports()).toEqual([]);
+});
+
+it("keeps an edit of a Queued report open if the user declines to discard it", async () => {
+  services.dialogs.requestConfirmation.mockResolvedValue(false);
+  await openStoredReport("/report/new?localId=a");
+
+  await typeText("Notes", "Half ty");
+  await pressButton("Close");
+
+  expect(screen.getByDisplayValue("Half ty")).toBeOnTheScreen();
+  expect(getReports()).toMatchObject([{ status: "queued", notes: "" }]);
+});
+
+it("offers a library photo's capture time as the time of the report", async () => {
+  services.photos.pickPhotos.mockResolvedValue([
+    { uri: "file:///cache/seal.heic", takenAt: new Date("2027-07-03T14:05:00Z") },
+  ]);
+  await openSealForm();
+
+  await pressButton("Library");
+  await pressButton("Use this time");
+
+  expect(getReports()[0].observedAt).toBe("2027-07-03T14:05:00.000Z");
+});
+
+it("deletes a photo's file when it is removed in the preview", async () => {
+  await openSealForm();
+  await pressButton("Camera");
+  await pressButton("Take photo");
+  expect(services.files.listFiles("report-photos")).toHaveLength(1);
+
+  await pressButton("Photo 1 of 1");
+  await pressButton("Remove photo");
+
+  expect(getReports()[0].photos).toEqual([]);
+  expect(services.files.listFiles("report-photos")).toEqual([]);
+});
+
+it("leads to the phone's settings if camera access is denied", async () => {
+  services.photos.requestCameraAccess.mockResolvedValue(false);
+  await openSealForm();
+
+  await pressButton("Camera");
+  await pressButton("Open phone settings");
+
+  expect(screen.queryByLabelText("Take photo")).toBeNull();
+  expect(services.dialogs.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+it("shows a Sent report read-only, even from a link to the form", async () => {
+  await openStoredReport("/report/new?localId=a", { status: "sent" });
+
+  expect(screen.getByText("West Wales Biodiversity Information Centre")).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^(Edit|Notes|Save changes)$/)).toBeNull();
+});
