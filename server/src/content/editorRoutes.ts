@@ -62,7 +62,7 @@ export const editorContentRoutes: RoutePlugin = async (server, { database, getNo
     },
     async () => {
       const { updatedAt, publicationTimes, content } = await getPublishedState(database);
-      return { updatedAt, firstPublishedAt: publicationTimes.at(0), content };
+      return { updatedAt, publicationTimes, content };
     },
   );
 

@@ -8,10 +8,7 @@ const contentTypeSchema = z.enum(CONTENT_TYPES);
 
 export const editorContentSchema = z.object({
   updatedAt: z.iso.datetime(),
-  firstPublishedAt: z.iso
-    .datetime()
-    .optional()
-    .describe("Identifies the database at any address. Absent before the first publish."),
+  publicationTimes: z.array(z.iso.datetime()).describe("The time of every publish, ascending"),
   content: z.record(contentTypeSchema, z.array(z.looseObject({ id: contentIdSchema }))),
 });
 

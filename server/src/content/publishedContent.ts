@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { buildContent, sortById } from "@glannau/core/content/collections";
 import type { Content } from "@glannau/core/content/content";
 import type { MediaFile } from "@glannau/core/content/media";
@@ -21,6 +23,7 @@ export interface PublishedState {
 }
 
 const stateCache = new WeakMap<Database, { updatedAtMs: number; state: Promise<PublishedState> }>();
+const scheduledReads = new WeakMap<Database, Promise<number>>();
 
 /** `transaction` must hold the publish lock or be repeatable-read, so that its queries agree. */
 export async function readPublishedState(transaction: Transaction): Promise<PublishedState> {
@@ -50,9 +53,21 @@ async function readUpdatedAtMs(database: Database): Promise<number> {
   return rows[0].max?.getTime() ?? 0;
 }
 
+/** Calls in one turn of the event loop share a query. It starts after them all, so none reads a stale value. */
+function scheduleUpdatedAtRead(database: Database): Promise<number> {
+  const scheduledRead =
+    scheduledReads.get(database) ??
+    setImmediate().then(() => {
+      scheduledReads.delete(database);
+      return readUpdatedAtMs(database);
+    });
+  scheduledReads.set(database, scheduledRead);
+  return scheduledRead;
+}
+
 /** Returns the same object until a publish on any instance, at the cost of one indexed query. */
 export async function getPublishedState(database: Database): Promise<PublishedState> {
-  const updatedAtMs = await readUpdatedAtMs(database);
+  const updatedAtMs = await scheduleUpdatedAtRead(database);
   const cached = stateCache.get(database);
   if (cached?.updatedAtMs === updatedAtMs) return cached.state;
 

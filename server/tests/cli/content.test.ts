@@ -169,6 +169,19 @@ describe("pull", () => {
     });
   });
 
+  it("does not overwrite a published edit that a restore has lost", async () => {
+    const directory = await createPublishedDirectory();
+    const itemRows = await api.database.select().from(contentItems);
+    const publicationRows = await api.database.select().from(publications);
+    await editItemFile(directory, ZONE_FILE, { status: "law" });
+    await runCommand("publish", directory);
+    await api.clearTables(contentItems, publications);
+    await api.database.insert(contentItems).values(itemRows);
+    await api.database.insert(publications).values(publicationRows);
+
+    await expect(runCommand("pull", directory)).rejects.toThrow(/restored.*\s+zones\/north-haven/);
+  });
+
   it("deletes the files of an item that a colleague removed", async () => {
     const directory = await createPublishedDirectory();
     const colleagueDirectory = await pullNewDirectory();

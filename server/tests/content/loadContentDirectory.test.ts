@@ -154,6 +154,17 @@ describe("a polygon", () => {
     );
   });
 
+  it("may have many vertices along one straight diagonal", async () => {
+    const diagonal = Array.from({ length: 500 }, (_, index) => [
+      -5.3 + index / 5000,
+      51.7 + index / 5000,
+    ]);
+
+    const { zones } = await loadWithRing([...diagonal, northEast, northWest, southWest]);
+
+    expect(zones).toHaveLength(1);
+  });
+
   it("may repeat a vertex", async () => {
     const { zones } = await loadWithRing([southWest, southEast, southEast, northEast, southWest]);
 

@@ -23,7 +23,7 @@ export const content: WelshStrings<typeof english> = {
     progress: "Wedi llwytho {{completedCount}} o {{totalCount}}",
     cancel: "Canslo’r llwytho i lawr",
     offline:
-      "Rydych all-lein. Cysylltwch i lawrlwytho’r lluniau hyn. Mae gweddill y canllaw’n dal i weithio.",
+      "Rydych all-lein. Cysylltwch i lwytho’r lluniau hyn i lawr. Mae gweddill y canllaw’n dal i weithio.",
     failed:
       "Wnaeth y llwytho ddim gorffen. Gwiriwch eich cysylltiad a’r lle gwag ar eich ffôn, yna rhowch gynnig arall arni.",
     completeTitle: "Yn barod i’w ddefnyddio all-lein",

@@ -9,8 +9,7 @@ import {
   type PullOptions,
 } from "../../content/editor/pullDirectory";
 import { loadContentDirectory } from "../../content/loadContentDirectory";
-import { formatChanges } from "./formatChanges";
-import { printWarning } from "./output";
+import { printChanges, printWarning } from "./output";
 import { createDirectoryArgument } from "./paths";
 
 export function createPullCommand(): Command {
@@ -28,7 +27,7 @@ export function createPullCommand(): Command {
         directory,
         options,
       );
-      console.log(formatChanges(changes));
+      printChanges(changes);
       console.log(`Pulled to ${directory} (unpublished edits kept: ${unpublishedCount})`);
     });
 }
@@ -57,7 +56,7 @@ export function createPublishCommand(): Command {
         ...options,
         onWarning: printWarning,
       });
-      console.log(formatChanges(changes));
+      printChanges(changes);
       if (options.dryRun) console.log("Dry run: nothing was published");
       else if (changes.length === 0) console.log("The server already has this content");
       else console.log(`Published at ${updatedAt}`);

@@ -28,7 +28,7 @@ type EditorEnvironment = z.infer<typeof editorEnvironmentSchema>;
 
 export interface ServerContent {
   updatedAt: string;
-  firstPublishedAt?: string;
+  publicationTimes: string[];
   content: Content;
 }
 

@@ -11,11 +11,13 @@ import { z } from "zod";
 import { type ContentChange, diffContent } from "../diffContent";
 import { readJsonFile, writeTextFile } from "../directory/textFiles";
 import type { ServerContent } from "./editorClient";
+import { formatItemKey } from "./listItems";
 
 const FORMAT_VERSION = 1;
 
 const mergeBaseSchema = z.object({
   version: z.literal(FORMAT_VERSION),
+  updatedAt: z.iso.datetime(),
   hashes: z.record(z.string(), z.string()),
 });
 
@@ -27,12 +29,9 @@ export interface Difference extends ContentChange {
   isChangedOnServer: boolean;
 }
 
-function getMergeBasePath(directory: string, firstPublishedAt: string): string {
-  return join(directory, ".published", `${Date.parse(firstPublishedAt)}.json`);
-}
-
-export function formatItemKey({ type, id }: Pick<ContentChange, "type" | "id">): string {
-  return `${type}/${id}`;
+/** The time of its first publish identifies a database, whatever the server's address. */
+function getMergeBasePath(directory: string, { publicationTimes }: ServerContent): string {
+  return join(directory, ".published", `${Date.parse(publicationTimes[0])}.json`);
 }
 
 function hashItems(content: Content): ItemHashes {
@@ -48,25 +47,24 @@ function hashItems(content: Content): ItemHashes {
 
 async function readMergeBase(
   directory: string,
-  firstPublishedAt: string,
+  server: ServerContent,
 ): Promise<ItemHashes | undefined> {
-  const filePath = getMergeBasePath(directory, firstPublishedAt);
+  const filePath = getMergeBasePath(directory, server);
   if (!existsSync(filePath)) return undefined;
   try {
-    return mergeBaseSchema.parse(await readJsonFile(filePath)).hashes;
+    const { updatedAt, hashes } = mergeBaseSchema.parse(await readJsonFile(filePath));
+    // If a restore has lost that publish, the directory may hold the only copy of its changes.
+    return server.publicationTimes.includes(updatedAt) ? hashes : undefined;
   } catch (error) {
     throw new Error(`${filePath} is unreadable. Delete it, then run pull.`, { cause: error });
   }
 }
 
-export function writeMergeBase(
-  directory: string,
-  firstPublishedAt: string,
-  content: Content,
-): Promise<void> {
+export function writeMergeBase(directory: string, server: ServerContent): Promise<void> {
+  const { updatedAt, content } = server;
   return writeTextFile(
-    getMergeBasePath(directory, firstPublishedAt),
-    JSON.stringify({ version: FORMAT_VERSION, hashes: hashItems(content) }),
+    getMergeBasePath(directory, server),
+    JSON.stringify({ version: FORMAT_VERSION, updatedAt, hashes: hashItems(content) }),
   );
 }
 
@@ -77,9 +75,9 @@ export async function compareWithServer(
   server: ServerContent,
 ): Promise<{ differences: Difference[]; hasMergeBase: boolean }> {
   const baseHashes: ItemHashes | undefined =
-    server.firstPublishedAt === undefined || isContentEmpty(local)
+    isContentEmpty(server.content) || isContentEmpty(local)
       ? {}
-      : await readMergeBase(directory, server.firstPublishedAt);
+      : await readMergeBase(directory, server);
   const localHashes = hashItems(local);
   const serverHashes = hashItems(server.content);
 

@@ -2,7 +2,8 @@ import type { PublishResponse } from "../editorSchemas";
 import { loadContentDirectory } from "../loadContentDirectory";
 import { formatErrorList } from "../validation/issues";
 import type { EditorClient } from "./editorClient";
-import { compareWithServer, type Difference, formatItemKey, writeMergeBase } from "./mergeBase";
+import { listItems } from "./listItems";
+import { compareWithServer, type Difference, writeMergeBase } from "./mergeBase";
 
 /** The options of the publish command. */
 export interface PublishOptions {
@@ -18,9 +19,9 @@ function assertCopyIsCurrent(differences: Difference[], hasMergeBase: boolean): 
 
   const heading = hasMergeBase
     ? "This copy is outdated. Publishing it would undo changes on the server to:"
-    : "This copy was never pulled from this server, so it may be outdated. It differs in:";
+    : "This copy may be outdated: it was never pulled from this server, or the server was restored. It differs in:";
   throw new Error(
-    `${formatErrorList(heading, outdatedItems.map(formatItemKey))}\n` +
+    `${formatErrorList(heading, listItems(outdatedItems))}\n` +
       "Nothing was published. Run pull, which keeps your edits, or pass --overwrite to replace the server's versions.",
   );
 }
@@ -29,7 +30,7 @@ function assertNoRemovals(differences: Difference[]): void {
   const serverOnlyItems = differences.filter(({ kind }) => kind === "added");
   if (serverOnlyItems.length === 0) return;
   throw new Error(
-    `${formatErrorList("Publishing would remove from every phone:", serverOnlyItems.map(formatItemKey))}\n` +
+    `${formatErrorList("Publishing would remove from every phone:", listItems(serverOnlyItems))}\n` +
       "Nothing was published. Pass --confirm-removals to remove these items.",
   );
 }
@@ -52,7 +53,13 @@ export async function publishDirectory(
     canRemove: options.confirmRemovals,
     isDryRun: options.dryRun,
   });
-  if (!options.dryRun)
-    await writeMergeBase(directory, server.firstPublishedAt ?? response.updatedAt, content);
+  if (!options.dryRun) {
+    const { updatedAt } = response;
+    await writeMergeBase(directory, {
+      content,
+      updatedAt,
+      publicationTimes: [...server.publicationTimes, updatedAt],
+    });
+  }
   return response;
 }

@@ -5,7 +5,8 @@ import { writeChanges } from "../directory/writeChanges";
 import { loadContentDirectory } from "../loadContentDirectory";
 import { formatErrorList } from "../validation/issues";
 import type { EditorClient } from "./editorClient";
-import { compareWithServer, formatItemKey, writeMergeBase } from "./mergeBase";
+import { listItems } from "./listItems";
+import { compareWithServer, writeMergeBase } from "./mergeBase";
 
 export const CONFLICT_SIDES = ["local", "server"] as const;
 
@@ -22,7 +23,7 @@ export async function pullDirectory(
   { prefer }: PullOptions,
 ): Promise<{ changes: ContentChange[]; unpublishedCount: number }> {
   const server = await client.getContent();
-  if (server.firstPublishedAt === undefined)
+  if (server.publicationTimes.length === 0)
     throw new Error("Nothing has been published on this server");
 
   await mkdir(directory, { recursive: true });
@@ -33,15 +34,15 @@ export async function pullDirectory(
   if (conflicts.length > 0 && prefer === undefined) {
     const heading = hasMergeBase
       ? "These items changed both here and on the server:"
-      : "This copy was never pulled from this server, and differs from it in:";
+      : "This copy was never pulled from this server, or the server was restored. It differs in:";
     throw new Error(
-      `${formatErrorList(heading, conflicts.map(formatItemKey))}\n` +
+      `${formatErrorList(heading, listItems(conflicts))}\n` +
         "Nothing was written. Pass --prefer server or --prefer local, or pull to a new directory to compare.",
     );
   }
 
   const changes = serverChanges.filter((change) => !change.isChangedLocally || prefer === "server");
   await writeChanges(directory, local, changes);
-  await writeMergeBase(directory, server.firstPublishedAt, server.content);
+  await writeMergeBase(directory, server);
   return { changes, unpublishedCount: differences.length - changes.length };
 }

@@ -26,7 +26,7 @@ const TIME_CELL =
   /^(?:(?<dateText>.+?)(?:T|,? +))?(?<clockText>\d{1,2}:[\d:.]+(?: ?[ap]m)?|^\d{4}) ?(?<zoneText>[a-z]+|[+-]\d\d(?::?\d\d)?)?$/i;
 
 export interface TideTimeCells {
-  /** Empty if `time` includes the date. */
+  /** Ignored if `time` includes a date. */
   date: string;
   time: string;
   /** Empty unless the table has a time zone column. */
@@ -66,10 +66,10 @@ export function parseTideTime(cells: TideTimeCells, defaultZone: TimeZone | unde
   if (clockTime === undefined)
     throw new Error(`Expected a time such as 06:45, received "${cells.time}"`);
 
-  const date = parseDateCell(cells.date || dateText);
+  const date = parseDateCell(dateText || cells.date);
   if (date === undefined) {
     throw new Error(
-      `Expected a real date as yyyy-mm-dd or dd/mm/yyyy, received "${cells.date || dateText}"`,
+      `Expected a real date as yyyy-mm-dd or dd/mm/yyyy, received "${dateText || cells.date}"`,
     );
   }
 
