@@ -100,7 +100,6 @@ test("the panel's paddle raises a warning that opens its zone", async ({ page })
     .click({ timeout: 30_000 });
 
   await expect(app.getByRole("heading", { name: /Skomer/ }).first()).toBeVisible();
-  await page.screenshot({ path: "/tmp/shots/alerts-panel.png" });
 });
 
 test("the panel's test notice is notified and shown on Home until it is withdrawn", async ({

@@ -40,7 +40,13 @@ export function NotificationControls(): ReactElement {
   );
 }
 
-const listStyle: CSSProperties = { display: "grid", gap: 6, maxHeight: 190, overflowY: "auto" };
+const listStyle: CSSProperties = {
+  display: "grid",
+  gap: 6,
+  maxHeight: 190,
+  overflowY: "auto",
+  overflowAnchor: "none",
+};
 
 const notificationStyle: CSSProperties = {
   background: "#12262b",

@@ -1,7 +1,7 @@
 import { i18n } from "@/i18n/i18n";
 import { isLocationAvailable, requestLocationAccess } from "@/location/locationStore";
+import { offerSystemSettings } from "@/location/offerSystemSettings";
 import { registerPushChannel } from "@/notices/noticeStore";
-import { getServices } from "@/services/services";
 
 import { requestNotificationAccess } from "./notificationAccess";
 import type { PermissionProblem } from "./permissionProblem";
@@ -22,14 +22,9 @@ const IN_APP_REQUESTS: Partial<Record<PermissionProblem, () => Promise<boolean>>
 export async function resolveProblem(problem: PermissionProblem): Promise<void> {
   if (await IN_APP_REQUESTS[problem]?.()) return;
 
-  const { dialogs, location } = getServices();
-  const isConfirmed = await dialogs.requestConfirmation({
+  await offerSystemSettings({
     title: i18n.t(`alerts.problems.${problem}.title`),
     message: i18n.t(`alerts.problems.${problem}.instructions`),
-    confirmLabel: i18n.t("common.openSettings"),
-    cancelLabel: i18n.t("alerts.notNow"),
+    target: problem === "servicesOff" ? "locationServices" : "app",
   });
-  if (!isConfirmed) return;
-  if (problem === "servicesOff") await location.openServicesSettings();
-  else await dialogs.openSystemSettings();
 }

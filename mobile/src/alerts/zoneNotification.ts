@@ -6,7 +6,7 @@ import { logFailure } from "@/logging/logFailure";
 import type { LocalNotification } from "@/services/notifications";
 import { getServices } from "@/services/services";
 
-export type ZoneRelation = "inside" | "ahead";
+type ZoneRelation = "inside" | "ahead";
 
 function createZoneNotification(zones: readonly Zone[], relation: ZoneRelation): LocalNotification {
   const [zone] = zones;

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from "./subscription";
 
-export type NotificationChannelId = "zoneAlerts" | "tripStatus" | "notices";
+type NotificationChannelId = "zoneAlerts" | "tripStatus" | "notices";
 
 export interface LocalNotification {
   /** A notification replaces an earlier one, shown or scheduled, that has the same id. */

@@ -2,7 +2,7 @@ import type { Notice } from "@glannau/core/content/notice";
 
 import type { Unsubscribe } from "./subscription";
 
-export interface PushMessage {
+interface PushMessage {
   /** Every current notice. One that is missing has been withdrawn. */
   notices: Notice[];
 }

@@ -60,9 +60,7 @@ describe("permission banner", () => {
 it("mutes one zone type from Settings", async () => {
   await renderApp("/settings");
 
-  await act(async () =>
-    fireEvent(screen.getByRole("switch", { name: "Harbour" }), "valueChange", false),
-  );
+  await act(async () => fireEvent(screen.getByLabelText("Harbour"), "valueChange", false));
 
   expect(getPreferences().mutedZoneTypes).toEqual(["harbour"]);
 });

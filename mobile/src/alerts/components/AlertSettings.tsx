@@ -12,6 +12,7 @@ import { runUserAction } from "@/ui/toast";
 import { useToday } from "@/ui/useNow";
 
 import { useRecentFixes } from "../visitStore";
+import { PermissionBanner } from "./PermissionBanner";
 import { ZoneTypeSwitches } from "./ZoneTypeSwitches";
 
 /** Lets the user see whether the OS has stopped delivering fixes. */
@@ -34,6 +35,7 @@ export function AlertSettings(): ReactElement {
   const { alertsEnabled } = usePreferences();
   return (
     <>
+      <PermissionBanner />
       <CardList>
         <SwitchRow
           icon="bell-outline"

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ensureLocationAccess } from "@/location/ensureLocationAccess";
 import { useFreshFix } from "@/location/hooks/useFreshFix";
 import { isLocationAvailable, useLatestFix, useLocationPermission } from "@/location/locationStore";
 import { Banner } from "@/ui/Banner";
 import { runUserAction } from "@/ui/toast";
-import { ensureLocationAccess } from "@/zones/ensureLocationAccess";
 
 import { FixCard } from "./FixCard";
 

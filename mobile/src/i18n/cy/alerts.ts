@@ -11,6 +11,11 @@ export const alerts: WelshStrings<typeof english> = {
     tripStatus: "Statws y daith",
     notices: "Hysbysiadau cynefin",
   },
+  locationOff: {
+    title: "Mae lleoliad i ffwrdd",
+    message:
+      "Trowch leoliad ymlaen ar gyfer Glannau yng ngosodiadau eich ffôn i weld ble rydych chi.",
+  },
   alwaysExplainer: {
     title: "Rhybuddion pan fydd yr ap ar gau",
     message:

@@ -19,7 +19,7 @@ export const zones: WelshStrings<typeof english> = {
       ahead: "Ardal morloi o’ch blaen",
       action: "Arafwch i lai na 5 milltir forol yr awr, cadwch draw a pheidiwch â glanio.",
       planAhead: "Dewiswch fan glanio ymhell o gilfachau ac ogofâu.",
-      keepDistance: "Anelwch at 100 m. Peidiwch byth â gwahanu mam a’i hun bach.",
+      keepDistance: "Anelwch at 100 m. Ciliwch os bydd morloi’n syllu arnoch.",
       reduceSpeed: "O dan 5 milltir forol yr awr. Gwyliwch am 10 munud ar y mwyaf.",
     },
     priorityWildlife: {
@@ -101,10 +101,6 @@ export const zones: WelshStrings<typeof english> = {
   readCode: "Darllen y cod: {{title}}",
   indicative: "Ffin ddangosol. Nid ar gyfer mordwyo.",
   outline: "Map o ffin ddangosol y parth",
-  locationOff: {
-    title: "Mae lleoliad i ffwrdd",
-    message:
-      "Trowch leoliad ymlaen ar gyfer Glannau yng ngosodiadau eich ffôn i weld ble rydych chi.",
-  },
+  showMore: "Dangos rhagor ({{remainingCount}})",
   showOnMap: "Dangos ar y map",
 };

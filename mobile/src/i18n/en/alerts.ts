@@ -7,6 +7,10 @@ export const alerts = {
     tripStatus: "Trip status",
     notices: "Habitat notices",
   },
+  locationOff: {
+    title: "Location is off",
+    message: "Turn on location for Glannau in your phone’s settings to see your position.",
+  },
   alwaysExplainer: {
     title: "Alerts with the app closed",
     message:

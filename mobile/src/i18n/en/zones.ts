@@ -16,7 +16,7 @@ export const zones = {
       ahead: "Seal area ahead",
       action: "Slow to under 5 knots, keep well back and don’t land.",
       planAhead: "Pick a landing away from coves and caves.",
-      keepDistance: "Aim for 100 m. Never separate a mother and pup.",
+      keepDistance: "Aim for 100 m. Back off if seals stare at you.",
       reduceSpeed: "Under 5 knots. Watch for 10 minutes at most.",
     },
     priorityWildlife: {
@@ -51,8 +51,8 @@ export const zones = {
       inside: "You’re in a defence area",
       ahead: "Defence area ahead",
       action: "Firing may be taking place. Check with the range.",
-      planAhead: "Check the firing times on the day. They can change.",
-      keepDistance: "Stay out during firing. Touch nothing that you find.",
+      planAhead: "Check the firing times on the day.",
+      keepDistance: "Stay out during firing. Touch nothing you find.",
       reduceSpeed: "Slow down, listen and follow the range’s directions.",
     },
     porpoiseCaution: {
@@ -98,9 +98,6 @@ export const zones = {
   readCode: "Read the code: {{title}}",
   indicative: "Indicative boundary. Not for navigation.",
   outline: "Map of the zone’s indicative boundary",
-  locationOff: {
-    title: "Location is off",
-    message: "Turn on location for Glannau in your phone’s settings to see your position.",
-  },
+  showMore: "Show more ({{remainingCount}})",
   showOnMap: "Show on the map",
 };

@@ -5,13 +5,16 @@ import { type RefObject, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { CoastMapHandle } from "@/basemap/hooks/useMapCamera";
+import { ensureLocationAccess } from "@/location/ensureLocationAccess";
 import { getLatestFix } from "@/location/locationStore";
 import { showToast } from "@/ui/toast";
-import { ensureLocationAccess } from "@/zones/ensureLocationAccess";
 import { getZoneIndex } from "@/zones/zoneIndex";
 
-/** About an hour's paddling at 3 knots. */
-const USER_VIEW_RADIUS_M = 6000;
+/** Extended south, so that the south coast is above the map's buttons on a small screen. */
+export const WHOLE_COAST_BOUNDS: Bounds = { ...WALES_BOUNDS, south: 50.9 };
+
+/** About an hour's paddling. */
+const USER_VIEW_RADIUS_M = 5000;
 
 export interface UserCentering {
   initialBounds: Bounds;
@@ -45,7 +48,7 @@ export function useUserCentering(mapRef: RefObject<CoastMapHandle | null>): User
     const bounds = getUserBounds(fix);
     if (!bounds && pendingReasonRef.current === "request")
       showToast(t("map.locate.farAway"), "info");
-    mapRef.current?.fitBounds(bounds ?? WALES_BOUNDS);
+    mapRef.current?.fitBounds(bounds ?? WHOLE_COAST_BOUNDS);
     cancelCentering();
   }
 
@@ -57,5 +60,10 @@ export function useUserCentering(mapRef: RefObject<CoastMapHandle | null>): User
     else showToast(t("map.locate.waiting"), "info");
   }
 
-  return { initialBounds: openingBounds ?? WALES_BOUNDS, handleFix, cancelCentering, centerOnUser };
+  return {
+    initialBounds: openingBounds ?? WHOLE_COAST_BOUNDS,
+    handleFix,
+    cancelCentering,
+    centerOnUser,
+  };
 }

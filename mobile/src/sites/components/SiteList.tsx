@@ -5,14 +5,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useLanguage } from "@/i18n/i18n";
-import {
-  isLocationAvailable,
-  requestLocationAccess,
-  useLatestFix,
-  useLocationPermission,
-} from "@/location/locationStore";
-import type { LocationPermission } from "@/services/location";
-import { getServices } from "@/services/services";
+import { ensureLocationAccess } from "@/location/ensureLocationAccess";
+import { isLocationAvailable, useLatestFix, useLocationPermission } from "@/location/locationStore";
 import { AppText } from "@/ui/AppText";
 import { Button } from "@/ui/Button";
 import { SCREEN_MARGIN } from "@/ui/theme";
@@ -20,12 +14,6 @@ import { runUserAction } from "@/ui/toast";
 
 import { sortSites } from "../sortSites";
 import { SiteCard } from "./SiteCard";
-
-/** The system prompt shows only while `access` is undetermined; after that only settings change it. */
-async function enableLocation({ access }: LocationPermission): Promise<void> {
-  if (access === "undetermined") await requestLocationAccess("whileUsing");
-  else await getServices().dialogs.openSystemSettings();
-}
 
 interface SiteListProps {
   sites: readonly Site[];
@@ -63,8 +51,8 @@ export function SiteList({ sites, coverage, bottomInset }: SiteListProps): React
               isCompact
               variant="tonal"
               icon="crosshairs-gps"
-              label={t("sites.enableLocation")}
-              onPress={() => runUserAction("enable location", enableLocation(permission))}
+              label={t("sites.sortByDistance")}
+              onPress={() => runUserAction("enable location", ensureLocationAccess())}
             />
           )}
         </View>

@@ -26,8 +26,16 @@ function CardText(props: AppTextProps): ReactElement {
   return <AppText maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE} {...props} />;
 }
 
+interface ZoneStatusCardProps extends SegmentMatch<Zone> {
+  isActionHidden?: boolean;
+}
+
 /** A zone and what to do there, readable at arm's length. An `entryDistanceM` of 0 means inside. */
-export function ZoneStatusCard({ item: zone, entryDistanceM }: SegmentMatch<Zone>): ReactElement {
+export function ZoneStatusCard({
+  item: zone,
+  entryDistanceM,
+  isActionHidden,
+}: ZoneStatusCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -56,7 +64,7 @@ export function ZoneStatusCard({ item: zone, entryDistanceM }: SegmentMatch<Zone
           </CardText>
         </View>
       </View>
-      <CardText>{action}</CardText>
+      {!isActionHidden && <CardText>{action}</CardText>}
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { getBoundsAround, WALES_BOUNDS } from "@glannau/core/geo/bounds";
 import type { Bounds } from "@glannau/core/geo/geometry";
+import { useIsFocused } from "expo-router";
 import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -17,7 +18,7 @@ import { createZonePolygons } from "@/zones/zoneOverlays";
 import type { TripStatus } from "../tripStatus";
 
 const INITIAL_VIEW_RADIUS_M = 1500;
-const FOLLOW_ZOOM = 13;
+const FOLLOW_ZOOM = 13.5;
 /** Clears the panel's rounded top and the map's credit. */
 const CONTROL_BOTTOM = radii.sheet + 28;
 
@@ -45,13 +46,14 @@ export function TripMap({
   const theme = useTheme();
   const today = useToday();
   const { zones } = useContent();
+  const isFocused = useIsFocused();
   const mapRef = useRef<CoastMapHandle>(null);
   const hasZoomedRef = useRef(false);
   const [isFollowing, setIsFollowing] = useState(true);
   // A fix must not re-render the polygons.
   const polygons = useMemo(() => createZonePolygons(zones, today, theme), [zones, today, theme]);
 
-  const { lat, lon } = signal === "good" && isFollowing ? motion : {};
+  const { lat, lon } = signal === "good" && isFollowing && isFocused ? motion : {};
   useEffect(() => {
     if (lat === undefined || lon === undefined) return;
     mapRef.current?.centerOn({ lat, lon }, hasZoomedRef.current ? undefined : FOLLOW_ZOOM);

@@ -1,12 +1,16 @@
 import { getLondonTime } from "@glannau/core/time/londonTime";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { CurrentZoneCard } from "@/alerts/components/CurrentZoneCard";
 
 import type { Trip } from "../trip";
 import type { TripStatus } from "../tripStatus";
 import { MessageStatusCard, ZoneStatusCard } from "./StatusCard";
+
+/** Below this window height, at 100% text size, two full cards leave no room for the map. */
+const MIN_TWO_CARD_HEIGHT = 620;
 
 interface TripStatusCardsProps {
   trip: Trip;
@@ -16,6 +20,8 @@ interface TripStatusCardsProps {
 /** The next zone ahead and the zone that the user is in, or why neither is shown. */
 export function TripStatusCards({ trip, status }: TripStatusCardsProps): ReactElement {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height / fontScale < MIN_TWO_CARD_HEIGHT;
 
   if (status.signal !== "good") {
     const lastFixMs = status.motion?.timestampMs ?? 0;
@@ -30,7 +36,7 @@ export function TripStatusCards({ trip, status }: TripStatusCardsProps): ReactEl
   if (nextZone) {
     return (
       <>
-        <ZoneStatusCard {...nextZone} />
+        <ZoneStatusCard {...nextZone} isActionHidden={isShortScreen && currentZone !== undefined} />
         {currentZone && <CurrentZoneCard isCompact zone={currentZone} />}
       </>
     );

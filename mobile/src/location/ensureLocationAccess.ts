@@ -1,10 +1,7 @@
 import { i18n } from "@/i18n/i18n";
-import {
-  getLocationPermission,
-  isLocationAvailable,
-  requestLocationAccess,
-} from "@/location/locationStore";
-import { getServices } from "@/services/services";
+
+import { getLocationPermission, isLocationAvailable, requestLocationAccess } from "./locationStore";
+import { offerSystemSettings } from "./offerSystemSettings";
 
 /**
  * Returns true if fixes are available, after asking for "While using" if necessary. Otherwise it
@@ -18,16 +15,10 @@ export async function ensureLocationAccess(): Promise<boolean> {
   if (isLocationAvailable(permission)) return true;
   if (wasUndetermined && permission.areServicesOn) return false;
 
-  const { dialogs, location } = getServices();
-  const isConfirmed = await dialogs.requestConfirmation({
-    title: i18n.t("zones.locationOff.title"),
-    message: i18n.t("zones.locationOff.message"),
-    confirmLabel: i18n.t("common.openSettings"),
-    cancelLabel: i18n.t("common.cancel"),
+  await offerSystemSettings({
+    title: i18n.t("alerts.locationOff.title"),
+    message: i18n.t("alerts.locationOff.message"),
+    target: permission.areServicesOn ? "app" : "locationServices",
   });
-  if (isConfirmed)
-    await (permission.areServicesOn
-      ? dialogs.openSystemSettings()
-      : location.openServicesSettings());
   return false;
 }
