@@ -60,17 +60,17 @@ test("an open Zone Detail follows the planning date", async ({ page }) => {
 });
 
 test("a zone opened from the list is still open after reading its code", async ({ page }) => {
-  await openApp(page, { path: "/map" });
-  await page.getByRole("button", { name: /^Seal area: Marloes/ }).waitFor();
+  await openApp(page, { path: "/map?lat=51.73&lon=-5.25" });
   await page.getByRole("button", { name: "Zones in view" }).click();
   await page.getByRole("button", { name: /^Marloes Deer Park/ }).click();
 
   await page.getByRole("button", { name: "Read the code: Wildlife watching" }).click();
   await page.getByRole("button", { name: "Back", exact: true }).click();
 
-  await expect(
-    page.getByRole("heading", { name: "Marloes Deer Park seal beaches" }),
-  ).toBeInViewport();
+  // The sheet that closed when the code opened may still be sliding out.
+  const heading = page.getByRole("heading", { name: "Marloes Deer Park seal beaches" });
+  await expect(heading).toHaveCount(1);
+  await expect(heading).toBeInViewport();
 });
 
 test("closing a zone's sheet restores the map's controls", async ({ page }) => {

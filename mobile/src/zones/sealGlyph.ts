@@ -1,3 +1,16 @@
-/** A seal lying side-on, in a 24 × 24 viewBox. MaterialCommunityIcons has none. */
+// The marker generator imports this module in Node, so it must not import React Native.
+import type { ZoneType } from "@glannau/core/content/zone";
+
+/** The MaterialCommunityIcons glyph of each zone type. That set has no seal. */
+export const ZONE_GLYPH_NAMES = {
+  seabirdNesting: "bird",
+  priorityWildlife: "paw",
+  slowMinSpeed: "speedometer-slow",
+  harbour: "anchor",
+  defence: "flag",
+  porpoiseCaution: "dolphin",
+} as const satisfies Record<Exclude<ZoneType, "seal">, string>;
+
+/** In a 24 × 24 viewBox. */
 export const SEAL_GLYPH_PATH =
-  "M1.2 8.5C1.2 7.8 2.2 7.4 3 7.1C3.5 5.9 4.6 5.2 5.9 5.2C7.8 5.2 8.9 6.5 9.5 8C10 9.2 11 9.7 12.6 10.1C15.4 10.8 17.3 12.4 19 13L21.2 10.7C21.6 10.3 22.3 10.6 22.2 11.2L21.6 13.9L22.9 16.1C23.1 16.6 22.7 17 22.2 16.8L19.2 15.6C17 16.9 14.4 17.4 11.6 17.3L12.4 18.4C12.6 18.8 12.3 19.1 11.9 19.1C10.2 19 8.8 18.2 8 16.8C5 15.9 3.5 13.5 3.5 10.2C2.3 10 1.2 9.4 1.2 8.5ZM4.5 7.5a.7 .7 0 0 0 1.4 0a.7 .7 0 0 0 -1.4 0Z";
+  "M2.6 3.2C3 2.6 4.2 2.9 5.4 3.3C8 3.2 9.7 4.9 10 7.4C10.2 9 11 9.8 12.7 10.4C16.2 11.6 18.4 14 18.9 17.2C20.8 17 22.3 17.8 23 19.2C23.2 19.6 22.9 20 22.5 20H17C15.2 20 13.2 19.6 11.3 18.8C11.8 19.3 12.4 19.7 13 20C13.4 20.3 13.3 20.8 12.8 20.8C9.8 20.9 8 19.8 7.3 17.4C6.4 19.2 4.8 20.1 2.4 20C1.9 20 1.8 19.5 2.1 19.2C3.6 18.2 4.5 17 4.8 15.4C3.6 13.4 3.7 11 4.4 8.4C4.6 7.4 4.2 6.6 3.5 5.8C2.7 4.8 2.2 3.9 2.6 3.2ZM5.6 5.2a.6 .6 0 0 0 1.2 0a.6 .6 0 0 0 -1.2 0Z";

@@ -2,6 +2,7 @@ import { isPointInBounds } from "@glannau/core/geo/bounds";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Polygon } from "react-native-maps";
 
+import { getContent, setContent } from "@/content/contentStore";
 import { setLatestFix } from "@/location/locationStore";
 import { resetMapLayers, setLayerVisibility } from "@/map/mapLayersStore";
 import { NativeMapView } from "@/native/NativeMapView";
@@ -10,8 +11,12 @@ import { resetPlanningDate, setPlanningDate } from "@/zones/planningDate";
 import { renderApp } from "../support/renderApp";
 import { installTestServices } from "../support/services";
 
-jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
+jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({
+  __esModule: true,
+  default: {},
+}));
 
+const BUNDLED_CONTENT = getContent();
 const MARLOES = { lat: 51.7305, lon: -5.1955 };
 const LLANDUDNO = { lat: 53.32, lon: -3.83 };
 const LONDON = { lat: 51.5, lon: -0.12 };
@@ -22,6 +27,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date("2027-09-11T08:41:00Z") });
   services = installTestServices();
   setLatestFix(undefined);
+  setContent(BUNDLED_CONTENT);
   await Promise.all([resetMapLayers(), resetPlanningDate()]);
 });
 
@@ -112,7 +118,7 @@ describe("the planning date", () => {
 
     await renderApp("/map");
 
-    expect(screen.getByText("Today, 11 Sep")).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Today, 11 Sep/)).toBeOnTheScreen();
   });
 });
 
@@ -123,6 +129,26 @@ it("draws a linked zone although its type is hidden", async () => {
 
   expect(findPolygon("marloes-seals")).toBeDefined();
   expect(findPolygon("skomer-seals")).toBeUndefined();
+});
+
+it("opens a site from its marker", async () => {
+  const [site] = BUNDLED_CONTENT.sites;
+  setContent({ ...BUNDLED_CONTENT, zones: [], routes: [], sites: [site] });
+  await renderApp("/map");
+
+  fireEvent.press(screen.getByLabelText(site.nameEn));
+
+  expect(screen).toHavePathname(`/sites/${site.id}`);
+});
+
+it("opens a safari route from its marker", async () => {
+  const [route] = BUNDLED_CONTENT.routes;
+  setContent({ ...BUNDLED_CONTENT, zones: [], routes: [route], sites: [] });
+  await renderApp("/map");
+
+  fireEvent.press(screen.getByLabelText(`Safari route: ${route.nameEn}`));
+
+  expect(screen).toHavePathname(`/routes/${route.id}`);
 });
 
 it("re-renders no native zone polygon on a GPS fix", async () => {

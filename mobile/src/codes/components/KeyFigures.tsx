@@ -32,6 +32,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   list: { gap: 2, overflow: "hidden", borderRadius: radii.card },
   figure: { paddingHorizontal: 16, paddingVertical: 12, backgroundColor: colors.primaryContainer },
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
-  value: { width: 118 },
+  value: { width: 118, flexShrink: 0 },
   label: { flexShrink: 1 },
 }));

@@ -17,7 +17,8 @@ export const map: WelshStrings<typeof english> = {
   layers: {
     title: "Haenau’r map",
     zones: "Parthau",
-    zonesLegend: "Wedi’u lliwio yn eu tymor, ac amlinell wan fel arall. Mae pob un yn ddangosol.",
+    zonesLegend:
+      "Mae parthau wedi’u lliwio yn eu tymor, ac yn amlinell wan fel arall. Mae pob un yn ddangosol.",
     archaeology: "Archaeoleg",
     geology: "Daeareg a diwydiant",
     routes: "Llwybrau saffari",

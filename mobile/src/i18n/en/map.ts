@@ -14,7 +14,8 @@ export const map = {
   layers: {
     title: "Map layers",
     zones: "Zones",
-    zonesLegend: "Filled in season, a faint outline out of season. All are indicative.",
+    zonesLegend:
+      "Zones are filled in season, and a faint outline out of season. All are indicative.",
     archaeology: "Archaeology",
     geology: "Geology and industry",
     routes: "Safari routes",

@@ -1,25 +1,36 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { SwitchRow } from "@/ui/ListRow";
 import { runUserAction } from "@/ui/toast";
+import { useIsLargeText } from "@/ui/useLayout";
 
 import { type MapLayer, setLayerVisibility, useHiddenLayers } from "../mapLayersStore";
 
 interface LayerSwitchProps {
   layer: MapLayer;
   title: string;
-  subtitle?: string;
   /** The layer's symbol on the map. */
-  leading?: ReactNode;
+  symbol?: ReactElement;
 }
 
-export function LayerSwitch({ layer, ...rowProps }: LayerSwitchProps): ReactElement {
+export function LayerSwitch({ layer, title, symbol }: LayerSwitchProps): ReactElement {
   const hiddenLayers = useHiddenLayers();
+  const isLargeText = useIsLargeText();
   return (
-    <SwitchRow
-      {...rowProps}
-      isOn={!hiddenLayers.includes(layer)}
-      onChange={(isOn) => runUserAction("store the map layers", setLayerVisibility(layer, isOn))}
-    />
+    <View>
+      {/* SwitchRow omits `leading` at large text sizes, but a legend needs its symbols. */}
+      {isLargeText && symbol && <View style={styles.stackedSymbol}>{symbol}</View>}
+      <SwitchRow
+        title={title}
+        leading={symbol}
+        isOn={!hiddenLayers.includes(layer)}
+        onChange={(isOn) => runUserAction("store the map layers", setLayerVisibility(layer, isOn))}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  stackedSymbol: { marginTop: 12, marginBottom: -6, marginLeft: 16 },
+});

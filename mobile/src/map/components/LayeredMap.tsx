@@ -1,4 +1,5 @@
 import type { Zone } from "@glannau/core/content/zone";
+import { padBounds } from "@glannau/core/geo/bounds";
 import type { LatLon } from "@glannau/core/geo/geometry";
 import { router } from "expo-router";
 import { type ReactElement, type RefObject, useEffect, useEffectEvent, useState } from "react";
@@ -18,7 +19,9 @@ import type { MapParams } from "../parseMapParams";
 import { UserPositionMap } from "./UserPositionMap";
 
 /** The gap between the selected zone and its sheet. */
-const SHEET_CLEARANCE = 20;
+const SHEET_CLEARANCE_PT = 16;
+/** Keeps enough of the shore in view to recognise where a small zone is. */
+const ZONE_MARGIN_M = 400;
 
 interface LayeredMapProps extends MapParams {
   mapRef: RefObject<CoastMapHandle | null>;
@@ -52,9 +55,8 @@ export function LayeredMap({
 
   const fitZone = useEffectEvent((zone: Zone) => {
     centering.cancelCentering();
-    mapRef.current?.fitBounds(getZoneGeometry(zone).bounds, {
-      bottom: padding.bottom + SHEET_CLEARANCE,
-    });
+    const bounds = padBounds(getZoneGeometry(zone).bounds, ZONE_MARGIN_M);
+    mapRef.current?.fitBounds(bounds, { bottom: padding.bottom + SHEET_CLEARANCE_PT });
   });
   useEffect(() => {
     if (selectedZone) fitZone(selectedZone);

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useContent } from "@/content/contentStore";
 import { updatePreferences, usePreferences } from "@/preferences/preferencesStore";
+import { AppText } from "@/ui/AppText";
 import { CardList } from "@/ui/Card";
 import { RadioRow } from "@/ui/ListRow";
 import { Section } from "@/ui/Section";
@@ -14,7 +15,7 @@ import { ZoneIcon } from "@/zones/components/ZoneIcon";
 import { useAvailableMarkerLayers } from "../hooks/useMarkerLayers";
 import { useHiddenLayers } from "../mapLayersStore";
 import { LayerSwitch } from "./LayerSwitch";
-import { LEGEND_SYMBOL_SIZE, MarkerSymbol } from "./MarkerSymbol";
+import { LayerSymbol, LEGEND_SYMBOL_SIZE } from "./LayerSymbol";
 
 const BASE_MAPS = ["automatic", "bundled"] as const;
 
@@ -28,20 +29,19 @@ export function LayersSheet({ onClose }: { onClose: () => void }): ReactElement 
 
   return (
     <Sheet title={t("map.layers.title")} onClose={onClose}>
+      <AppText variant="secondary" color="textSecondary">
+        {t("map.layers.zonesLegend")}
+      </AppText>
       {zoneTypes.length > 0 && (
         <CardList>
-          <LayerSwitch
-            layer="zones"
-            title={t("map.layers.zones")}
-            subtitle={t("map.layers.zonesLegend")}
-          />
+          <LayerSwitch layer="zones" title={t("map.layers.zones")} />
           {areZonesVisible &&
             zoneTypes.map((type) => (
               <LayerSwitch
                 key={type}
                 layer={type}
                 title={t(`zones.types.${type}.name`)}
-                leading={<ZoneIcon type={type} size={LEGEND_SYMBOL_SIZE} />}
+                symbol={<ZoneIcon type={type} size={LEGEND_SYMBOL_SIZE} />}
               />
             ))}
         </CardList>
@@ -53,7 +53,7 @@ export function LayersSheet({ onClose }: { onClose: () => void }): ReactElement 
               key={layer}
               layer={layer}
               title={t(`map.layers.${layer}`)}
-              leading={<MarkerSymbol layer={layer} />}
+              symbol={<LayerSymbol layer={layer} />}
             />
           ))}
         </CardList>

@@ -43,7 +43,7 @@ export function MapControls({
             <View style={styles.tripButton}>
               <TripButton />
             </View>
-            <View style={styles.column}>
+            <View style={styles.buttonGroup}>
               <IconButton
                 variant="floating"
                 icon="format-list-bulleted"
@@ -83,7 +83,16 @@ const styles = StyleSheet.create({
     gap: 10,
     pointerEvents: "box-none",
   },
-  bottomRow: { alignItems: "flex-end", marginTop: "auto" },
+  bottomRow: { gap: 6, alignItems: "flex-end", marginTop: "auto" },
   tripButton: { flexShrink: 1 },
-  column: { gap: 10, pointerEvents: "box-none" },
+  // Stacks its buttons where the trip button leaves room for only one.
+  buttonGroup: {
+    flex: 1,
+    minWidth: 48,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: 8,
+    pointerEvents: "box-none",
+  },
 });

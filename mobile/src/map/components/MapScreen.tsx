@@ -1,5 +1,4 @@
 import type { Zone } from "@glannau/core/content/zone";
-import { WALES_BOUNDS } from "@glannau/core/geo/bounds";
 import type { LatLon } from "@glannau/core/geo/geometry";
 import { router } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
@@ -13,7 +12,7 @@ import { runUserAction } from "@/ui/toast";
 import { ZoneList } from "@/zones/components/ZoneList";
 import { usePlanningDate } from "@/zones/planningDate";
 
-import { useUserCentering } from "../hooks/useUserCentering";
+import { useUserCentering, WHOLE_COAST_BOUNDS } from "../hooks/useUserCentering";
 import { useVisibleZones } from "../hooks/useZoneOverlays";
 import type { MapParams } from "../parseMapParams";
 import { findTappedZones, findZonesInView } from "../zoneQueries";
@@ -59,7 +58,7 @@ export function MapScreen({ zoneId, point }: MapParams): ReactElement {
 
   function showWholeCoast(): void {
     closeSheet();
-    mapRef.current?.fitBounds(WALES_BOUNDS);
+    mapRef.current?.fitBounds(WHOLE_COAST_BOUNDS);
   }
 
   return (

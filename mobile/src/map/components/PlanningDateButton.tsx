@@ -11,6 +11,7 @@ import { Icon } from "@/ui/Icon";
 import { createThemedStyles, radii } from "@/ui/theme";
 import { runUserAction } from "@/ui/toast";
 import { Touchable } from "@/ui/Touchable";
+import { useIsLargeText } from "@/ui/useLayout";
 import { useToday } from "@/ui/useNow";
 import {
   MAX_PLANNING_DAYS,
@@ -24,6 +25,7 @@ export function PlanningDateButton(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const date = usePlanningDate();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -46,14 +48,16 @@ export function PlanningDateButton(): ReactElement {
         onPress={() => setIsPickerOpen(true)}
         style={[styles.dateButton, isToday && styles.onlyButton]}
       >
-        <Icon name="calendar-blank-outline" color={isToday ? "primary" : "onPrimary"} />
+        {!isLargeText && (
+          <Icon name="calendar-blank-outline" color={isToday ? "primary" : "onPrimary"} />
+        )}
         <AppText
           variant="bodyStrong"
           color={isToday ? "text" : "onPrimary"}
           maxFontSizeMultiplier={1.5}
           style={styles.date}
         >
-          {dateText}
+          {isToday && isLargeText ? t("common.today") : dateText}
         </AppText>
         {isToday && <Icon name="chevron-down" size={20} color="textSecondary" />}
       </Touchable>

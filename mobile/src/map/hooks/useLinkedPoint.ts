@@ -7,8 +7,8 @@ import type { CoastMapHandle } from "@/basemap/hooks/useMapCamera";
 const LINKED_POINT_ZOOM = 12;
 
 /**
- * Centres the map on the `point` that a link gave, and returns the latest such point. The route's
- * parameters are then cleared, so that the same link works again after the user has panned away.
+ * Centres the map on the `point` that a link gave, and returns it until the map loses focus. The
+ * route's parameters are cleared, so that returning from another screen does not centre it again.
  */
 export function useLinkedPoint(
   mapRef: RefObject<CoastMapHandle | null>,
@@ -26,5 +26,7 @@ export function useLinkedPoint(
       router.setParams({ lat: undefined, lon: undefined });
     }, [mapRef, lat, lon]),
   );
+  useFocusEffect(useCallback(() => () => setLinkedPoint(undefined), []));
+
   return linkedPoint;
 }

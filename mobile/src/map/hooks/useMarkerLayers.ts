@@ -1,5 +1,6 @@
 import { toLatLon } from "@glannau/core/geo/coordinates";
 import type { Href } from "expo-router";
+import { useTranslation } from "react-i18next";
 
 import { PLACE_MARKER_STYLES } from "@/basemap/markerStyle";
 import { useContent } from "@/content/contentStore";

@@ -3,21 +3,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { Icon, type IconName } from "@/ui/Icon";
+import { Icon } from "@/ui/Icon";
 import { radii, useTheme } from "@/ui/theme";
 
-import { SEAL_GLYPH_PATH } from "../sealGlyph";
+import { SEAL_GLYPH_PATH, ZONE_GLYPH_NAMES } from "../sealGlyph";
 
 const GLYPH_SCALE = 0.62;
-
-const GLYPH_NAMES: Record<Exclude<ZoneType, "seal">, IconName> = {
-  seabirdNesting: "bird",
-  priorityWildlife: "paw",
-  slowMinSpeed: "speedometer-slow",
-  harbour: "anchor",
-  defence: "flag",
-  porpoiseCaution: "dolphin",
-};
 
 interface ZoneIconProps {
   type: ZoneType;
@@ -44,7 +35,7 @@ export function ZoneIcon({ type, size = 40, isOutlined }: ZoneIconProps): ReactE
           <Path d={SEAL_GLYPH_PATH} fill={glyphColor} />
         </Svg>
       ) : (
-        <Icon name={GLYPH_NAMES[type]} size={glyphSize} tint={glyphColor} />
+        <Icon name={ZONE_GLYPH_NAMES[type]} size={glyphSize} tint={glyphColor} />
       )}
     </View>
   );
