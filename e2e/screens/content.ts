@@ -1,7 +1,6 @@
 import { readFileSync } from "node:fs";
 
 import type { Page, Route } from "@playwright/test";
-import type { TFunction } from "i18next";
 
 import { DEFAULT_DEVICE_STATE } from "../../dev/src/deviceState";
 import { updateDevice } from "../support/app";
@@ -13,11 +12,7 @@ const PHOTOS = ["a", "b", "c"].map((digit) => `/media/${digit.repeat(64)}`);
 const headers = { "access-control-allow-origin": "*" };
 
 /** Syncs with a server that has three photos. The first downloads, and `handleOtherPhoto` answers for the rest. */
-async function syncPhotos(
-  page: Page,
-  t: TFunction,
-  handleOtherPhoto: (route: Route) => unknown = () => {},
-) {
+async function syncPhotos(page: Page, t, handleOtherPhoto: (route: Route) => unknown = () => {}) {
   const content = JSON.parse(readFileSync("mobile/assets/content/snapshot.json", "utf8"));
   content.species[0].photos = PHOTOS;
   const media = PHOTOS.map((path) => ({ path, byteCount: PHOTO_BYTE_COUNT }));
@@ -43,7 +38,7 @@ async function syncPhotos(
   await page.getByText(t("content.download.title")).waitFor();
 }
 
-function pressDownload(page: Page, t: TFunction) {
+function pressDownload(page: Page, t) {
   return page.getByRole("button", { name: t("content.download.start"), exact: true }).click();
 }
 

@@ -3,7 +3,7 @@ import { buildContent } from "@glannau/core/content/collections";
 import { BUNDLED_STATE } from "@/content/bundledContent";
 
 export const BUNDLED = BUNDLED_STATE.content;
-export const FIRST_UPDATED_AT = "2027-02-01T09:00:00.000Z";
+const FIRST_UPDATED_AT = "2027-02-01T09:00:00.000Z";
 export const PHOTO_PATHS = [`/media/${"a".repeat(64)}`, `/media/${"b".repeat(64)}`];
 
 /** Returns a `GET /content` response that is empty apart from `fields`. */
