@@ -37,7 +37,10 @@ defineScreen("site-detail", { path: "/sites/green-bridge" });
 defineScreen("site-example-picture", { path: "/sites/albion" });
 defineScreen("site-tides", {
   path: "/sites/st-govans-chapel",
-  prepare: scrollToSection("visiting"),
+  prepare: (page, t) =>
+    page
+      .getByRole("button", { name: t("tides.summary.note") })
+      .evaluate((element) => element.scrollIntoView({ block: "center" })),
 });
 defineScreen("site-protected-wreck", {
   path: "/sites/resurgam",

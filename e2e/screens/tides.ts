@@ -1,13 +1,18 @@
 import { defineScreen } from "../support/defineScreen";
 import { syncWithoutSitesOrTides } from "../support/emptyContent";
 
+function scrollToText(key) {
+  return (page, t) =>
+    page
+      .getByText(t(key))
+      .first()
+      .evaluate((element) => element.scrollIntoView());
+}
+
 defineScreen("tides-today", { path: "/tides" });
 defineScreen("tides-springs", { path: "/tides?portId=fishguard&date=2027-10-02" });
-defineScreen("tides-notes", {
-  path: "/tides",
-  prepare: (page, t) =>
-    page.getByText(t("tides.disclaimer")).evaluate((element) => element.scrollIntoView()),
-});
+defineScreen("tides-rows", { path: "/tides", prepare: scrollToText("tides.types.high") });
+defineScreen("tides-notes", { path: "/tides", prepare: scrollToText("tides.disclaimer") });
 defineScreen("tides-elsewhere", {
   path: "/tides",
   prepare: (page, t) => page.getByRole("radio", { name: t("tides.elsewhere.choice") }).click(),

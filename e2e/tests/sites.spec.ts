@@ -56,3 +56,12 @@ test("Report a new find opens an archaeology report", async ({ page }) => {
 
   await expect(page.getByRole("radio", { name: "Archaeology" })).toBeChecked();
 });
+
+test("a site opens the main map at its position", async ({ page }) => {
+  await openApp(page, { path: "/sites/helvetia" });
+
+  await page.getByRole("button", { name: "Show on the main map" }).click();
+
+  await expect(page.getByRole("tab", { name: "Map", selected: true })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Helvetia, Rhossili" })).toBeInViewport();
+});

@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { Linking } from "react-native";
 
 import { getContent, setContent } from "@/content/contentStore";
 
+import bundledContent from "../../assets/content/snapshot.json";
 import { renderApp } from "../support/renderApp";
 import { installTestServices } from "../support/services";
 
@@ -16,12 +17,18 @@ function updateSites(getSites) {
   return act(async () => setContent({ ...getContent(), sites: getSites(getContent().sites) }));
 }
 
+/** Home, which is mounted below the screen, has pictures too. */
+function getSitePicture() {
+  return screen.UNSAFE_getAllByType(Image).at(-1);
+}
+
 function publishPhoto() {
   const imageCredits = { [PHOTO]: { credit: "Test Editor", licence: "CC BY" } };
   return updateSites((sites) => sites.map((site) => ({ ...site, photos: [PHOTO], imageCredits })));
 }
 
 beforeEach(() => {
+  setContent(bundledContent);
   services = installTestServices();
 });
 
@@ -30,9 +37,9 @@ describe("the site list", () => {
     services.location.setPermission({ access: "denied" });
     await renderApp("/geology");
 
-    fireEvent.press(screen.getByRole("button", { name: "Turn on location to sort by distance" }));
+    fireEvent.press(screen.getByRole("button", { name: "Sort by distance" }));
 
-    expect(services.dialogs.openSystemSettings).toHaveBeenCalledTimes(1);
+    await waitFor(() => expect(services.dialogs.openSystemSettings).toHaveBeenCalledTimes(1));
   });
 
   it("clears a filter whose last site is removed", async () => {
@@ -69,7 +76,7 @@ describe("Site Detail", () => {
 
     await publishPhoto();
 
-    expect(screen.UNSAFE_getByType(Image).props.source).toEqual({
+    expect(getSitePicture().props.source).toEqual({
       uri: `https://api.example.org${PHOTO}`,
     });
     expect(screen.getByText("Photo: Test Editor · CC BY")).toBeOnTheScreen();
@@ -79,7 +86,7 @@ describe("Site Detail", () => {
     await renderApp("/sites/albion");
     await publishPhoto();
 
-    fireEvent(screen.UNSAFE_getByType(Image), "error");
+    fireEvent(getSitePicture(), "error");
 
     expect(screen.getByText(EXAMPLE_CAPTION)).toBeOnTheScreen();
   });

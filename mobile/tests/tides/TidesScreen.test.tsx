@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { getContent, setContent } from "@/content/contentStore";
 
+import bundledContent from "../../assets/content/snapshot.json";
 import { renderApp } from "../support/renderApp";
 import { installTestServices } from "../support/services";
 
@@ -14,6 +15,7 @@ function selectOption(name) {
 }
 
 beforeEach(() => {
+  setContent(bundledContent);
   installTestServices();
   jest.useFakeTimers({ now: new Date("2027-09-11T08:41:00Z") });
 });

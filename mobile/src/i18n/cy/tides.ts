@@ -54,6 +54,6 @@ export const tides: WelshStrings<typeof english> = {
   noPorts: "Dim amseroedd llanw eto",
   summary: {
     title: "Llanw: {{port}}",
-    note: "Gall yr amseroedd yma fod yn wahanol i rai’r porthladd. Nid ar gyfer mordwyo.",
+    note: "Mae’r amseroedd yn amrywio ar hyd yr arfordir. Nid ar gyfer mordwyo.",
   },
 };

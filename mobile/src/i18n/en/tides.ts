@@ -50,6 +50,6 @@ export const tides = {
   noPorts: "No tide times yet",
   summary: {
     title: "Tides: {{port}}",
-    note: "Times here may differ from the port’s. Not for navigation.",
+    note: "Times vary along the coast. Not for navigation.",
   },
 };

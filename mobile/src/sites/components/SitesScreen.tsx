@@ -54,7 +54,7 @@ export function SitesScreen({ collection }: { collection: SiteCollection }): Rea
           action={{
             variant: "tonal",
             label: t("sites.empty.action"),
-            onPress: () => router.navigate("/map"),
+            onPress: () => router.dismissTo("/map"),
           }}
         />
       </ScrollScreen>

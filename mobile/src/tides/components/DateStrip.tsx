@@ -55,6 +55,7 @@ export function DateStrip({ dates, selectedDate, onSelect }: DateStripProps): Re
   const isMotionReduced = useReducedMotion();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
+  const hasLayoutRef = useRef(false);
 
   const width = CELL_WIDTH * Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
   const monthStarts = dates.filter(
@@ -65,15 +66,21 @@ export function DateStrip({ dates, selectedDate, onSelect }: DateStripProps): Re
   const cellX = SCREEN_MARGIN + cellIndex * (width + CELL_GAP);
   const scrollX = Math.max(0, cellX - (windowWidth - width) / 2);
   useEffect(() => {
+    if (!hasLayoutRef.current) return;
     scrollRef.current?.scrollTo({ x: scrollX, animated: !isMotionReduced });
   }, [scrollX, isMotionReduced]);
+
+  function handleContentSizeChange(): void {
+    hasLayoutRef.current = true;
+    scrollRef.current?.scrollTo({ x: scrollX, animated: false });
+  }
 
   return (
     <ScrollView
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollRef.current?.scrollTo({ x: scrollX, animated: false })}
+      onContentSizeChange={handleContentSizeChange}
       style={styles.strip}
       contentContainerStyle={styles.content}
     >

@@ -46,7 +46,7 @@ export function LocationSection({ site }: { site: Site }): ReactElement {
               variant="tonal"
               icon="map-outline"
               label={t("sites.detail.showOnMap")}
-              onPress={() => router.navigate({ pathname: "/map", params: point })}
+              onPress={() => router.dismissTo({ pathname: "/map", params: point })}
             />
           }
         />
