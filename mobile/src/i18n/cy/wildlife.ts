@@ -87,7 +87,7 @@ export const wildlife: WelshStrings<typeof english> = {
     showMatches: "Gweld y rhestr",
     questions: {
       kind: "I beth roedd yn debyg?",
-      setting: "Ble gwelsoch chi ef?",
+      setting: "Ym mha fath o le?",
       sizeClass: "Beth oedd ei faint?",
       colours: "Pa liwiau oedd amlycaf?",
     },
@@ -181,6 +181,6 @@ export const wildlife: WelshStrings<typeof english> = {
       contain: "Peidiwch byth â’i symud i draeth arall na rhoi darnau yn y dŵr.",
       report: "Rhowch wybod, hyd yn oed os nad ydych yn siŵr.",
     },
-    report: "Adrodd am un",
+    report: "Adrodd",
   },
 };

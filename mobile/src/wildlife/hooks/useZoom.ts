@@ -36,16 +36,19 @@ export function useZoom(layout: ZoomLayout): Zoom {
   };
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    "worklet";
     transform.set(applyZoom(transform.get(), scaleChange, getFocus(focalX, focalY), layout));
   });
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
+      "worklet";
       transform.set(applyPan(transform.get(), { x: changeX, y: changeY }, layout));
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onStart(({ x, y }) => {
+      "worklet";
       if (transform.get().scale > MIN_SCALE) transform.set(withTiming({ ...INITIAL_TRANSFORM }));
       else animateZoom(DOUBLE_TAP_SCALE, getFocus(x, y));
     });

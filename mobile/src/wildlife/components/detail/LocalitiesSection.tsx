@@ -57,7 +57,6 @@ function LocalityRow({ locality, markerNumber }: LocalityRowProps): ReactElement
 
 export function LocalitiesSection({ species }: { species: Species }): ReactElement | null {
   const { t } = useTranslation();
-  const getText = useContentText();
   const allLocalities = useContent().localities;
   const localities = species.viewingLocalityIds.flatMap((localityId) =>
     allLocalities.filter(({ id }) => id === localityId),

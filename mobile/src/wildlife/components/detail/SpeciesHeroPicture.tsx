@@ -41,8 +41,8 @@ export function SpeciesHeroPicture({ species }: { species: Species }): ReactElem
         <ContentImage illustrationId={species.id} style={{ height }} />
       </View>
       <AnnotatedIllustration species={species} height={height} />
-      <View style={[styles.zoomIcon, { top: insets.top + 14 }]}>
-        <Icon name="arrow-expand" size={18} tint={lightTheme.colors.primary} />
+      <View style={styles.zoomIcon}>
+        <Icon name="arrow-expand" size={16} tint={lightTheme.colors.primary} />
       </View>
     </Touchable>
   );
@@ -52,8 +52,9 @@ const styles = StyleSheet.create({
   extension: { overflow: "hidden", transform: [{ scaleY: -1 }] },
   zoomIcon: {
     position: "absolute",
-    right: 12,
-    padding: 7,
+    right: 8,
+    bottom: radii.sheet + 4,
+    padding: 6,
     borderRadius: radii.round,
     backgroundColor: applyOpacity(lightTheme.colors.surface, 0.8),
   },

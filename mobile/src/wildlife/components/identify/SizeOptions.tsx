@@ -15,7 +15,7 @@ const SIZE_ICONS: Record<SizeClass, { name: IconName; size: number }> = {
   small: { name: "hand-back-right", size: 28 },
   medium: { name: "bag-personal", size: 36 },
   large: { name: "human-child", size: 48 },
-  huge: { name: "human", size: 66 },
+  huge: { name: "human-male", size: 66 },
 };
 
 interface SizeOptionsProps {
