@@ -1,11 +1,10 @@
-import "./alertModules";
+// Must be the first import: it installs the native modules.
+import { createLocation, executeTask, locationModule, taskModule } from "./alertModules";
 
 import { Platform } from "react-native";
 
 import { createFixSampler, toFix } from "@/native/fixes";
 import { nativeLocation } from "@/native/location";
-
-import { createLocation, executeTask, locationModule, taskModule } from "./alertModules";
 
 describe("permission", () => {
   it.each([

@@ -1,11 +1,4 @@
-import "./alertModules";
-
-import { Platform } from "react-native";
-
-import { nativeNotifications } from "@/native/notifications";
-import { pollingPushChannel } from "@/native/pushChannel";
-
-import { installTestServices } from "../support/services";
+// Must be the first import: it installs the native modules.
 import {
   channelModule,
   emitterModule,
@@ -14,6 +7,13 @@ import {
   presenterModule,
   schedulerModule,
 } from "./alertModules";
+
+import { Platform } from "react-native";
+
+import { nativeNotifications } from "@/native/notifications";
+import { pollingPushChannel } from "@/native/pushChannel";
+
+import { installTestServices } from "../support/services";
 
 const ALERT = {
   id: "zone-cove",

@@ -1,4 +1,10 @@
-import "../native/alertModules";
+// Must be the first import: it installs the native modules.
+import {
+  createLocation,
+  executeTask,
+  locationModule,
+  schedulerModule,
+} from "../native/alertModules";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
@@ -6,12 +12,6 @@ import { nativeLocation } from "@/native/location";
 import { nativeNotifications } from "@/native/notifications";
 import { writeStoredValue } from "@/storage/storedValue";
 
-import {
-  createLocation,
-  executeTask,
-  locationModule,
-  schedulerModule,
-} from "../native/alertModules";
 import { installTestServices } from "../support/services";
 
 const ENTER = 1;

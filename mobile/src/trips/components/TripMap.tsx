@@ -53,12 +53,13 @@ export function TripMap({
   // A fix must not re-render the polygons.
   const polygons = useMemo(() => createZonePolygons(zones, today, theme), [zones, today, theme]);
 
-  const { lat, lon } = signal === "good" && isFollowing && isFocused ? motion : {};
+  // Every fix recentres, even a stationary one, because the map's size changes with the cards.
+  const { lat, lon, timestampMs } = signal === "good" && isFollowing && isFocused ? motion : {};
   useEffect(() => {
     if (lat === undefined || lon === undefined) return;
     mapRef.current?.centerOn({ lat, lon }, hasZoomedRef.current ? undefined : FOLLOW_ZOOM);
     hasZoomedRef.current = true;
-  }, [lat, lon, topInset]);
+  }, [lat, lon, timestampMs, topInset]);
 
   return (
     <>
