@@ -17,6 +17,7 @@ function scrollToText(page, text) {
 
 defineScreen("map-whole-coast", { path: "/map", device: NO_SIGNAL });
 defineScreen("map-near-user", { path: "/map" });
+defineScreen("map-safari-routes", { path: "/map?lat=52.8&lon=-4.74" });
 defineScreen("map-location-denied", { path: "/map", device: { locationPermission: "denied" } });
 defineScreen("map-zone", { path: "/map?zoneId=marloes-seals" });
 defineScreen("map-zone-not-found", { path: "/map?zoneId=removed" });

@@ -113,6 +113,15 @@ describe("the planning date", () => {
     expect(findPolygon("marloes-seals").fillColor).toBe("#7A4BB000");
   });
 
+  it("does not hide from Zone Detail that a zone is in season today", async () => {
+    await setPlanningDate(new Date("2028-05-06T11:00:00Z"));
+
+    await renderApp("/zones/marloes-seals");
+
+    expect(screen.getByText("Out of season until 1 Aug")).toBeOnTheScreen();
+    expect(screen.getByText("In season today")).toBeOnTheScreen();
+  });
+
   it("returns to today once the stored day has passed", async () => {
     await setPlanningDate(new Date("2027-09-10T11:00:00Z"));
 

@@ -80,6 +80,7 @@ export const zones: WelshStrings<typeof english> = {
     generalCode: "Cod cyffredinol yn berthnasol",
   },
   season: {
+    activeToday: "Yn ei dymor heddiw",
     checkFiring: "Gwiriwch yr amseroedd tanio",
     exact: {
       active: "Yn ei dymor tan {{date}}",

@@ -77,6 +77,7 @@ export const zones = {
     generalCode: "General code applies",
   },
   season: {
+    activeToday: "In season today",
     checkFiring: "Check firing times",
     exact: {
       active: "In season until {{date}}",

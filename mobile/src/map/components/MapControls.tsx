@@ -9,6 +9,9 @@ import { IconButton } from "@/ui/IconButton";
 
 import { PlanningDateButton } from "./PlanningDateButton";
 
+/** The Apple and Google logos, and the basemap's credit, must stay visible below the buttons. */
+const ATTRIBUTION_HEIGHT = 34;
+
 interface MapControlsProps {
   /** Leaves only the top row, while a zone's sheet covers most of the map. */
   isCollapsed: boolean;
@@ -70,7 +73,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     zIndex: 1,
     right: 16,
-    bottom: 22,
+    bottom: ATTRIBUTION_HEIGHT,
     left: 16,
     gap: 10,
     paddingTop: 10,

@@ -2,19 +2,18 @@ import { toLatLon } from "@glannau/core/geo/coordinates";
 import type { Href } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { PLACE_MARKER_STYLES } from "@/basemap/markerStyle";
 import { useContent } from "@/content/contentStore";
 import { useContentText } from "@/content/useContentText";
 import { useReportTitle } from "@/reports/hooks/useReportTitle";
 import { getReportPoint } from "@/reports/report";
 import { useReports } from "@/reports/reportStore";
+import { getActiveRoutes } from "@/safari/regionContent";
+import { createRouteLine } from "@/safari/routeOverlays";
 import type { MapLine, MapMarker } from "@/services/mapView";
 import { createSiteMarker } from "@/sites/siteMarkers";
 import { useTheme } from "@/ui/theme";
 
 import { MARKER_LAYERS, type MarkerLayer, useHiddenLayers } from "../mapLayersStore";
-
-const ROUTE_STROKE_WIDTH = 3;
 
 interface LayerMarker extends MapMarker {
   layer: MarkerLayer;
@@ -26,16 +25,16 @@ function useLayerMarkers(): LayerMarker[] {
   const { t } = useTranslation();
   const getText = useContentText();
   const getReportTitle = useReportTitle();
-  const { sites, routes } = useContent();
+  const content = useContent();
   const reports = useReports();
 
-  const siteMarkers = sites.map((site): LayerMarker => ({
+  const siteMarkers = content.sites.map((site): LayerMarker => ({
     ...createSiteMarker(site, getText(site, "name")),
     id: `site-${site.id}`,
     layer: site.kind === "archaeology" ? "archaeology" : "geology",
     href: `/sites/${site.id}`,
   }));
-  const routeMarkers = routes.map((route): LayerMarker => ({
+  const routeMarkers = getActiveRoutes(content).map((route): LayerMarker => ({
     id: `route-${route.id}`,
     point: toLatLon(route.line.coordinates[0]),
     icon: "route",
@@ -71,18 +70,12 @@ export function useAvailableMarkerLayers(): MarkerLayer[] {
 /** Returns the markers and route lines of the visible marker layers. */
 export function useMarkerOverlays(): { markers: LayerMarker[]; lines: MapLine[] } {
   const { scheme } = useTheme();
-  const { routes } = useContent();
+  const routes = getActiveRoutes(useContent());
   const hiddenLayers = useHiddenLayers();
   const markers = useLayerMarkers();
   const visibleRoutes = hiddenLayers.includes("routes") ? [] : routes;
   return {
     markers: markers.filter(({ layer }) => !hiddenLayers.includes(layer)),
-    lines: visibleRoutes.map(({ id, line }) => ({
-      id,
-      line,
-      strokeColor: PLACE_MARKER_STYLES.route.colors[scheme],
-      strokeWidth: ROUTE_STROKE_WIDTH,
-      isDashed: true,
-    })),
+    lines: visibleRoutes.map((route) => createRouteLine(route, scheme)),
   };
 }

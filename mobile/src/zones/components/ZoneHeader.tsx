@@ -30,6 +30,7 @@ export function ZoneHeader({ zone, date, trailing }: ZoneHeaderProps): ReactElem
   const today = useToday();
   const isLargeText = useIsLargeText();
   const zoneColor = useTheme().zoneColors[zone.type];
+  const isActive = isInSeason(zone, date);
   const isLaw = zone.status === "law";
   return (
     <>
@@ -44,6 +45,10 @@ export function ZoneHeader({ zone, date, trailing }: ZoneHeaderProps): ReactElem
         {trailing}
       </View>
       <TagList>
+        {/* An alert opens this view, and must not meet only the "Out of season" of another day. */}
+        {!isActive && isInSeason(zone, today) && (
+          <Tag icon="alert-circle-outline" tone="warning" label={t("zones.season.activeToday")} />
+        )}
         {date !== today && (
           <Tag
             icon="calendar-blank-outline"
@@ -54,7 +59,7 @@ export function ZoneHeader({ zone, date, trailing }: ZoneHeaderProps): ReactElem
           icon="clock-outline"
           label={formatSeasonState(zone, date, language)}
           tone="neutral"
-          tint={isInSeason(zone, date) ? zoneColor : undefined}
+          tint={isActive ? zoneColor : undefined}
         />
         <Tag
           icon={isLaw ? "scale-balance" : undefined}
