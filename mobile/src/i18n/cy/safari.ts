@@ -1,4 +1,125 @@
 import type { safari as english } from "../en/safari";
 import type { WelshStrings } from "../welshStrings";
 
-export const safari: WelshStrings<typeof english> = {};
+export const safari: WelshStrings<typeof english> = {
+  title: "Saffari bywyd gwyllt",
+  introduction:
+    "Cerddwch yr arfordir, chwiliwch am 5 Mawr pob ardal a gwelwch sut y gallai’r dirwedd newid.",
+  otherRegions: "Rhagor o ardaloedd",
+  comingSoon: "Yn dod yn fuan",
+  routeCount_zero: "Dim llwybrau",
+  routeCount_one: "{{count}} llwybr",
+  routeCount_two: "{{count}} lwybr",
+  routeCount_few: "{{count}} llwybr",
+  routeCount_many: "{{count}} llwybr",
+  routeCount_other: "{{count}} llwybr",
+  inactive: {
+    message: "Nid yw’r saffari ar gyfer y rhan hon o’r arfordir yn barod eto.",
+    action: "Gweld pob ardal",
+  },
+  empty: {
+    title: "Dim saffari eto",
+    message: "Bydd ardaloedd yn ymddangos yma pan gaiff y canllaw ei ddiweddaru nesaf.",
+  },
+  big5: {
+    title: "Y 5 Mawr",
+    tag: "Y 5 Mawr: {{reportedCount}} o {{totalCount}}",
+    progress: "{{reportedCount}} o {{totalCount}} wedi’u cofnodi",
+    hint: "Rhowch wybod am bob un i gael tic.",
+    complete: "Rydych wedi gweld pob un. Diolch!",
+    reported: "Cofnodwyd",
+    report: "Adrodd",
+  },
+  route: {
+    title: "Llwybr saffari",
+    sectionTitle: "Llwybrau cerdded",
+    none: "Nid oes llwybrau yn yr ardal hon eto.",
+    oneWay: "{{distance}} un ffordd",
+    approximateTime: "Tua {{time}}",
+    hours: "{{hours}} awr",
+    minutes: "{{minutes}} munud",
+    grades: { easy: "Hawdd", moderate: "Cymedrol", strenuous: "Anodd" },
+    mapLabel: "Map o’r llwybr, gyda’r mannau ar y ffordd wedi’u rhifo",
+    showOnMap: "Dangos y man cychwyn ar y map",
+    indicative: {
+      title: "Llwybr dangosol",
+      message: "Ger clogwyni, dilynwch arwyddion Llwybr Arfordir Cymru, nid y llinell hon.",
+    },
+    planning: "Cyn i chi fynd",
+    warning: "Cymerwch ofal",
+    parking: "Parcio",
+    code: "Cod ymddygiad",
+    wildlife: "Beth i chwilio amdano",
+    waypoints: "Ar hyd y ffordd",
+    startPoint: "Man cychwyn",
+  },
+  follow: {
+    start: "Cychwyn",
+    resume: "Yn ôl i’ch taith",
+    replaceDialog: {
+      title: "Newid i’r daith hon?",
+      message: "Mae taith arall ar y gweill. Bydd cychwyn hon yn dod â hi i ben.",
+      confirm: "Newid",
+    },
+    distanceLeft: "Pellter i fynd",
+    noPosition: "Yn aros am GPS",
+    nextWaypoint: "Nesaf, ymhen {{distance}}",
+    progress: "Cynnydd ar hyd y llwybr",
+    offRoute: {
+      title: "Rydych oddi ar y llwybr",
+      message:
+        "Mae tua {{distance}} oddi yma. Dangosol yw’r llinell, felly cadwch at lwybrau ag arwyddion.",
+    },
+    arrived: {
+      title: "Rydych wedi cyrraedd pen y daith",
+      message: "Mae’n {{distance}} yn ôl i’r man cychwyn ar yr un llwybr.",
+    },
+    reportPrompt: "Un o’r 5 Mawr? Tapiwch i adrodd.",
+    report: "Adrodd: {{name}}",
+    reportAgain: "Adrodd eto: {{name}}",
+  },
+  scene: {
+    sectionTitle: "Golygfeydd 360°",
+    tag: "360°",
+    introduction: "Edrychwch o’ch cwmpas, yna gwelwch sut y gallai’r un lle newid.",
+    label: "Golygfa 360°: {{name}}",
+    impression: "Argraff arlunydd",
+    credit: "Llun: {{credit}} · {{licence}}",
+    versionLabel: "Tirwedd",
+    versions: { now: "Nawr", changed: "Wedi newid" },
+    explanation: "Beth newidiodd, a pham",
+    reason: "Pam",
+    disclaimer:
+      "Argraff arlunydd o fath o newid yw hon. Nid yw’n gofnod o’r tir hwn, nac yn gynllun ar ei gyfer.",
+  },
+  viewer: {
+    loading: "Yn llwytho’r olygfa…",
+    turns: {
+      left: "Edrych i’r chwith",
+      up: "Edrych i fyny",
+      down: "Edrych i lawr",
+      right: "Edrych i’r dde",
+    },
+    motion: {
+      start: "Edrych o gwmpas drwy symud eich ffôn",
+      stop: "Peidio â dilyn symudiad eich ffôn",
+      hint: "Symudwch eich ffôn i edrych o gwmpas.",
+    },
+    directions: {
+      n: "Tua’r gogledd",
+      ne: "Tua’r gogledd-ddwyrain",
+      e: "Tua’r dwyrain",
+      se: "Tua’r de-ddwyrain",
+      s: "Tua’r de",
+      sw: "Tua’r de-orllewin",
+      w: "Tua’r gorllewin",
+      nw: "Tua’r gogledd-orllewin",
+    },
+    failures: {
+      noWebGl: "Ni all y ffôn hwn ddangos yr olygfa 360°. Gallwch gymharu’r lluniau isod o hyd.",
+      invalidImage: "Nid oedd modd agor y llun 360° hwn. Ceisiwch eto, neu diweddarwch yr ap.",
+      downloadFailed: "Nid yw’r llun hwn ar eich ffôn eto. Ceisiwch eto pan fydd gennych signal.",
+      stopped: "Mae’r olygfa 360° wedi stopio gweithio. Caewch rai apiau eraill, yna ceisiwch eto.",
+    },
+  },
+};

@@ -1,0 +1,24 @@
+import type { Scene } from "@glannau/core/content/safari";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/ui/AppText";
+
+import { getImageUrl, isBundledPanorama, type SceneVersion } from "../../viewer/panoramaImages";
+
+interface SceneCreditProps {
+  scene: Scene;
+  version: SceneVersion;
+}
+
+export function SceneCredit({ scene, version }: SceneCreditProps): ReactElement {
+  const { t } = useTranslation();
+  const imageUrl = getImageUrl(scene, version);
+  const credit = scene.imageCredits[imageUrl];
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {isBundledPanorama(imageUrl) && t("safari.scene.impression")}
+      {credit && t("safari.scene.credit", credit)}
+    </AppText>
+  );
+}
