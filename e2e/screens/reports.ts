@@ -54,6 +54,7 @@ defineScreen("reports-uploading", {
   path: "/reports",
   device: { serverMode: "hang" },
   storage: createReportStorage({}, FAILED_REPORT),
+  prepare: (page, t) => scrollToText(page, t("common.today")),
 });
 defineScreen("reports-unreadable", {
   path: "/reports",
@@ -91,7 +92,7 @@ defineScreen("report-form", {
 defineScreen("report-form-consent", {
   ...SEAL_FORM,
   preferences: {},
-  prepare: (page, t) => scrollToText(page, t("reports.consent.title")),
+  prepare: (page, t) => scrollToText(page, t("reports.consent.agreement")),
 });
 defineScreen("report-form-errors", {
   path: "/report/new",
@@ -111,6 +112,11 @@ defineScreen("report-form-searching", {
 defineScreen("report-form-archaeology", {
   ...SITE_FORM,
   prepare: (page, t) => clickButton(page, t("reports.form.submit")),
+});
+defineScreen("report-form-condition", {
+  ...SITE_FORM,
+  prepare: (page, t) =>
+    page.getByRole("radio", { name: t("reports.conditions.exposed.name") }).click(),
 });
 defineScreen("report-form-far-from-site", {
   ...SITE_FORM,

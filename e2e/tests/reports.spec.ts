@@ -147,6 +147,30 @@ test("after saving contact details, a sighting takes three taps from Species Det
   await expect(getButton(page, /^Puffin, Sent/)).toBeVisible();
 });
 
+test("Welsh at 200% on a 320×568 screen reaches each choice, the consent and Submit", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, {
+    path: "/report/new?siteId=albion",
+    preferences: { language: "cy" },
+    device: { fontScale: 2 },
+  });
+  const controls = page
+    .getByRole("radio")
+    .or(page.getByRole("checkbox"))
+    .or(getButton(page, "Cyflwyno"));
+  await expect(controls).toHaveCount(11);
+
+  for (const control of await controls.all()) {
+    await control.evaluate((element) =>
+      element.scrollIntoView({ block: "center", inline: "center" }),
+    );
+    await expect(control).toBeInViewport({ ratio: 0.99 });
+    expect(await control.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+  }
+});
+
 test.describe("with the real server", () => {
   let api;
   let database;

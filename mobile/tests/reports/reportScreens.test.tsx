@@ -193,6 +193,21 @@ it("leads to the phone's settings if camera access is denied", async () => {
   expect(services.dialogs.openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
+it("does not send a Queued report while its deletion awaits confirmation", async () => {
+  let answerDialog;
+  services.dialogs.requestConfirmation.mockReturnValue(
+    new Promise((resolve) => (answerDialog = resolve)),
+  );
+  await openStoredReport("/report/a");
+
+  await pressButton("Delete report");
+  await act(async () => services.network.setConnected(true));
+  expect(getReports()).toMatchObject([{ status: "queued", attemptCount: 0 }]);
+  await act(async () => answerDialog(false));
+
+  expect(getReports()).toMatchObject([{ attemptCount: 1 }]);
+});
+
 it("shows a Sent report read-only, even from a link to the form", async () => {
   await openStoredReport("/report/new?localId=a", { status: "sent" });
 

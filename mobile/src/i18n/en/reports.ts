@@ -74,7 +74,7 @@ export const reports = {
     notesTooLong: "Shorten the notes to {{maxNotesLength}} characters",
     nameRequired: "Enter your name",
     nameTooLong: "Shorten the name to {{maxNameLength}} characters",
-    emailInvalid: "Enter an email address like name@example.com",
+    emailInvalid: "Enter a valid email address",
     consentRequired: "Tick the box to share your report",
     invalid: "One of the details wasn’t accepted",
   },
@@ -110,7 +110,7 @@ export const reports = {
     notSureHint: "Or not listed. Add a photo or a note.",
     newSite: "A new site",
     newSiteHint: "One that isn’t in this guide",
-    searchSpecies: "English, Welsh or scientific name",
+    searchSpecies: "Species name",
     searchSites: "Site name",
     noResultsTitle: "Nothing matches",
     noResultsMessage:

@@ -1,12 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import {
-  isLocationAvailable,
-  requestLocationAccess,
-  useLocationPermission,
-} from "@/location/locationStore";
+import { ensureLocationAccess } from "@/location/ensureLocationAccess";
+import { isLocationAvailable, useLocationPermission } from "@/location/locationStore";
 import type { Fix, LocationPermission } from "@/services/location";
-import { getServices } from "@/services/services";
 import { runUserAction } from "@/ui/toast";
 
 import { searchForPosition } from "../form/gpsSearch";
@@ -19,13 +15,6 @@ export interface GpsSearch {
   status: SearchStatus | "unavailable";
   startSearch: () => void;
   stopSearch: () => void;
-}
-
-/** Shows the system prompt or, where the OS no longer shows one, the settings that block location. */
-async function requestAccess(wasDenied: boolean): Promise<void> {
-  const { access, areServicesOn } = await requestLocationAccess("whileUsing");
-  if (!areServicesOn) await getServices().location.openServicesSettings();
-  else if (wasDenied && access === "denied") await getServices().dialogs.openSystemSettings();
 }
 
 function getStatus(status: SearchStatus, permission: LocationPermission): GpsSearch["status"] {
@@ -54,8 +43,7 @@ export function useGpsSearch(form: ReportFormState, isAutomatic: boolean): GpsSe
     startSearch() {
       setSearch({ isAutomatic: false });
       setStatus("searching");
-      if (!isLocationAvailable(permission))
-        runUserAction("request location access", requestAccess(permission.access === "denied"));
+      runUserAction("request location access", ensureLocationAccess());
     },
     stopSearch() {
       setSearch(undefined);

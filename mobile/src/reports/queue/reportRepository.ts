@@ -7,7 +7,7 @@ import { createSerialQueue } from "@/storage/serialQueue";
 import { PHOTO_DIRECTORY, type Report } from "../report";
 import { requeueInterruptedUpload } from "./transitions";
 
-export interface StoredReports {
+interface StoredReports {
   reports: readonly Report[];
   /** The number of stored reports that could not be read. They are left as they are. */
   unreadableCount: number;

@@ -14,7 +14,7 @@ import { confirmDeletion } from "../../confirmations";
 import { useReportTitle } from "../../hooks/useReportTitle";
 import type { Report } from "../../report";
 import { openReportForm } from "../../reportRoutes";
-import { deleteReport, useReports } from "../../reportStore";
+import { deleteReport, pauseUpload, useReports } from "../../reportStore";
 import { ReportNotFound } from "../ReportNotFound";
 import { ReportPicture } from "../ReportPicture";
 import { StatusTag } from "../StatusTag";
@@ -39,6 +39,12 @@ export function ReportDetailScreen({ localId }: { localId: string }): ReactEleme
     setDeletedReport(shownReport);
     await deleteReport(localId);
     navigateBack();
+  }
+
+  function handleDeletePress(shownReport: Report): void {
+    // The dialog says that the report is unsent, which must stay true while it is open.
+    const resumeUpload = pauseUpload(localId);
+    runUserAction("delete a report", deleteAfterConfirmation(shownReport).finally(resumeUpload));
   }
 
   return (
@@ -76,7 +82,7 @@ export function ReportDetailScreen({ localId }: { localId: string }): ReactEleme
           variant="destructive"
           icon="trash-can-outline"
           label={t("reports.detail.delete")}
-          onPress={() => runUserAction("delete a report", deleteAfterConfirmation(report))}
+          onPress={() => handleDeletePress(report)}
           style={styles.deleteButton}
         />
       )}

@@ -14,6 +14,7 @@ import { LargeTitle } from "@/ui/Header";
 import { IconButton } from "@/ui/IconButton";
 import { Screen, ScrollScreen } from "@/ui/Screen";
 import { SCREEN_MARGIN } from "@/ui/theme";
+import { useIsLargeText } from "@/ui/useLayout";
 import { useToday } from "@/ui/useNow";
 
 import { groupReportsByDate } from "../../groupReports";
@@ -24,23 +25,24 @@ import { ReportCard } from "./ReportCard";
 function ListHeader(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const unreadableCount = useUnreadableReportCount();
   const hasWaitingReports = useReports().some(
     ({ status }) => status === "queued" || status === "failed",
   );
   return (
     <View style={styles.header}>
-      <LargeTitle
-        title={t("reports.title")}
-        trailing={
-          <IconButton
-            variant="primary"
-            icon="plus"
-            label={t("reports.newReport")}
-            onPress={openNewReport}
-          />
-        }
-      />
+      <View style={[styles.titleRow, isLargeText && styles.wrappingRow]}>
+        <View style={styles.title}>
+          <LargeTitle title={t("reports.title")} />
+        </View>
+        <IconButton
+          variant="primary"
+          icon="plus"
+          label={t("reports.newReport")}
+          onPress={openNewReport}
+        />
+      </View>
       {!isOnline && hasWaitingReports && (
         <Banner icon="cloud-off-outline" message={t("reports.list.offline")} />
       )}
@@ -103,5 +105,8 @@ export function MyReportsScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
   header: { gap: 12, marginBottom: 8 },
+  titleRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 8 },
+  wrappingRow: { flexWrap: "wrap" },
+  title: { flexShrink: 1 },
   date: { paddingTop: 8, paddingBottom: 10 },
 });

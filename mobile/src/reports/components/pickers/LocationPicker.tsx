@@ -12,6 +12,7 @@ import { AppText } from "@/ui/AppText";
 import { Button } from "@/ui/Button";
 import { FieldError } from "@/ui/FieldError";
 import { IconButton } from "@/ui/IconButton";
+import { useIsLargeText } from "@/ui/useLayout";
 
 import { getErrorMessage } from "../../errorMessages";
 import { FullScreenModal } from "../FullScreenModal";
@@ -38,6 +39,7 @@ export function LocationPicker({
   onClose,
 }: LocationPickerProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const mapRef = useRef<CoastMapHandle>(null);
   const [zoom, setZoom] = useState(MIN_PIN_ZOOM);
   const [point, setPoint] = useState(
@@ -57,10 +59,10 @@ export function LocationPicker({
 
   const footer = (
     <>
-      <View aria-live="polite" style={styles.summary}>
+      <View aria-live="polite" style={!isLargeText && styles.summary}>
         {point === undefined && <AppText>{t("reports.location.pickerHint")}</AppText>}
         {point && !isValid && <FieldError message={getErrorMessage("locationOutsideCoast", t)} />}
-        {isValid && <LocationText lat={point.lat} lon={point.lon} />}
+        {isValid && !isLargeText && <LocationText lat={point.lat} lon={point.lon} />}
       </View>
       <Button
         label={t("reports.location.confirm")}
