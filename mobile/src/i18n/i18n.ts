@@ -1,8 +1,5 @@
-// Hermes has no Intl.PluralRules or Intl.Locale, and without them i18next uses English plural rules.
-import "@formatjs/intl-locale/polyfill.js";
-import "@formatjs/intl-pluralrules/polyfill-force.js";
-import "@formatjs/intl-pluralrules/locale-data/cy.js";
-import "@formatjs/intl-pluralrules/locale-data/en.js";
+// Hermes has no Intl.PluralRules, and without it i18next applies English plural rules to Welsh.
+import "intl-pluralrules";
 
 import type { Language } from "@glannau/core/content/localizedText";
 import { createInstance } from "i18next";

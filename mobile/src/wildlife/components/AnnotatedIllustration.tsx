@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { ContentImage } from "@/content/components/ContentImage";
 import { illustrations } from "@/content/illustrations.generated";
 
-import { BADGE_SIZE, NumberBadge } from "./NumberBadge";
+import { BADGE_SIZE, NumberBadge } from "@/ui/NumberBadge";
 
 export const ILLUSTRATION_ASPECT_RATIO = 4 / 3;
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { ContentText } from "@/content/components/ContentText";
 import type { TextVariant } from "@/ui/theme";
 
-import { NumberedRow } from "./NumberBadge";
+import { NumberedRow } from "@/ui/NumberBadge";
 
 interface FieldMarkListProps {
   fieldMarks: readonly FieldMark[];

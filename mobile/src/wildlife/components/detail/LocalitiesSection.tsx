@@ -16,7 +16,7 @@ import { Section } from "@/ui/Section";
 import { Touchable } from "@/ui/Touchable";
 import { useIsLargeText } from "@/ui/useLayout";
 
-import { NumberBadge } from "../NumberBadge";
+import { NumberBadge } from "@/ui/NumberBadge";
 
 const MAP_HEIGHT = 220;
 const MAP_PADDING_M = 22_000;

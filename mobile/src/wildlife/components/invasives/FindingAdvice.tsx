@@ -7,7 +7,7 @@ import { Card } from "@/ui/Card";
 import { Section } from "@/ui/Section";
 
 import { CodeLinkRow } from "../CodeLinkRow";
-import { NumberedRow } from "../NumberBadge";
+import { NumberedRow } from "@/ui/NumberBadge";
 
 const STEPS = ["photograph", "contain", "report"] as const;
 
