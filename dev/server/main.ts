@@ -1,8 +1,8 @@
+import { CONTENT_DIRECTORY } from "@glannau/server/content/directory/layout";
 import { createEditorClient } from "@glannau/server/content/editor/editorClient";
 import { publishDirectory } from "@glannau/server/content/editor/publishDirectory";
-import { describeError } from "@glannau/server/database/describeError";
+import { describeError } from "@glannau/server/describeError";
 
-import { CONTENT_DIRECTORY } from "../../server/tests/support/reportContent";
 import { DEV_CENTRE_TOKENS, DEV_EDITOR_TOKEN } from "./devTokens";
 import { startDevServer } from "./startDevServer";
 

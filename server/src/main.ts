@@ -2,7 +2,7 @@ import { SECOND_MS } from "@glannau/core/time/durations";
 import type { FastifyInstance } from "fastify";
 
 import { createServer } from "./createServer";
-import { describeError } from "./database/describeError";
+import { describeError } from "./describeError";
 import { parseEnvironment, serverEnvironmentSchema } from "./environment";
 import { createStdoutLogStream } from "./http/logging";
 

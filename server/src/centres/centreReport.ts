@@ -10,6 +10,7 @@ import { getLondonDate, getLondonTime } from "@glannau/core/time/londonTime";
 import { z } from "zod";
 
 import { type ReferenceData, UNKNOWN_SPECIES_PRIVACY } from "../records/referenceData";
+import { HECTAD_M, MONAD_M } from "../records/gridSquares";
 import type { FeedRow } from "./feed";
 
 /** The licence that the report form's consent grants, as the NBN Atlas spells it. */
@@ -33,7 +34,7 @@ export const centreReportSchema = z.object({
   taxonKey: z.string().nullable().describe("UK Species Inventory taxon version key"),
   isSensitive: z.boolean().describe("Also true for an unidentified or unknown species"),
   publicResolutionM: z
-    .literal([1000, 10_000])
+    .literal([MONAD_M, HECTAD_M])
     .nullable()
     .describe("For a sensitive report, the finest square that may be published"),
   nprn: z.int().nullable(),
@@ -84,7 +85,7 @@ export function toCentreReport(
   const species = speciesById.get(speciesId ?? "");
   const site = sitesById.get(siteId ?? "");
   const privacy = species ?? UNKNOWN_SPECIES_PRIVACY;
-  const isSensitive = !isSite && privacy.isSensitive;
+  const isSensitive = !isSite && (privacy.isSensitive || privacy.publicResolutionM > MONAD_M);
   const locality = findNearestLocality(localities, row);
 
   return {
@@ -101,7 +102,7 @@ export function toCentreReport(
     isSensitive,
     publicResolutionM: isSensitive ? privacy.publicResolutionM : null,
     nprn: site?.nprn ?? null,
-    condition: row.condition,
+    condition: isSite ? row.condition : null,
     count: row.count,
     observedAt: row.observedAt.toISOString(),
     observedOn: getLondonDate(row.observedAt),

@@ -81,3 +81,17 @@ export function readFeedRows(
     .orderBy(reports.feedPosition)
     .limit(limit);
 }
+
+/** Returns the `serverId` of every report that a revision has moved away from `recordsCentreId`. */
+export async function listTransferredIds(
+  database: Database,
+  recordsCentreId: string,
+): Promise<string[]> {
+  const rows = await database
+    .select({ serverId: reports.serverId })
+    .from(reports)
+    // The first condition matches that of reports_transferred_index.
+    .where(sql`former_centre_ids <> '{}' and ${recordsCentreId} = any(former_centre_ids)`)
+    .orderBy(reports.serverId);
+  return rows.map(({ serverId }) => serverId);
+}

@@ -11,7 +11,7 @@ import { findCentrePhoto } from "../reports/photoQueries";
 import { centreReportSchema, toCentreReport } from "./centreReport";
 import { DARWIN_CORE_FORMAT, SPREADSHEET_FORMAT } from "./csvFormats";
 import { generateCsv, readReportBatches } from "./exportCsv";
-import { assignFeedPositions, readFeedRows } from "./feed";
+import { assignFeedPositions, listTransferredIds, readFeedRows } from "./feed";
 
 const DEFAULT_PAGE_SIZE = 500;
 const MAX_PAGE_SIZE = 1000;
@@ -20,6 +20,9 @@ const CSV_FORMATS = { csv: SPREADSHEET_FORMAT, dwc: DARWIN_CORE_FORMAT };
 const feedPageSchema = z.object({
   reports: z.array(centreReportSchema),
   nextCursor: z.string().describe("The next request's `after`. An empty page is the end for now."),
+  transferredIds: z
+    .array(z.string())
+    .describe("The serverId of every report that a revision has moved to another centre"),
 });
 
 const feedSchema = {
@@ -80,6 +83,7 @@ export const centreRoutes: RoutePlugin = async (server, { database, getNow }) =>
     return {
       reports: rows.map((row) => toCentreReport(row, referenceData)),
       nextCursor: String(rows.at(-1)?.feedPosition ?? filter.afterPosition),
+      transferredIds: await listTransferredIds(database, recordsCentreId),
     };
   });
 

@@ -1,8 +1,9 @@
 import { type Database, openDatabase } from "../database/database";
-import { describeError } from "../database/describeError";
+import { describeError } from "../describeError";
 import { migrateDatabase } from "../database/migrate";
 import { databaseEnvironmentSchema, parseEnvironment } from "../environment";
 import { createAdminProgram } from "./adminProgram";
+import { runProgram } from "./runProgram";
 
 async function runAction(action: (database: Database) => Promise<string>): Promise<void> {
   const { DATABASE_URL } = parseEnvironment(databaseEnvironmentSchema, process.env);
@@ -15,9 +16,4 @@ async function runAction(action: (database: Database) => Promise<string>): Promi
   }
 }
 
-try {
-  await createAdminProgram(runAction).parseAsync();
-} catch (error) {
-  console.error(`error: ${describeError(error)}`);
-  process.exitCode = 1;
-}
+await runProgram(createAdminProgram(runAction));

@@ -1,5 +1,3 @@
-import { resolve } from "node:path";
-
 import { contentIdSchema } from "@glannau/core/content/fields";
 import { contactEmailSchema } from "@glannau/core/reports/report";
 import {
@@ -8,16 +6,16 @@ import {
   getLondonInstant,
   type LocalDate,
 } from "@glannau/core/time/londonTime";
-import { Command, InvalidArgumentError } from "commander";
+import { Command } from "commander";
 import { z } from "zod";
 
 import { createToken, listTokens, revokeToken, type TokenRow } from "../auth/tokens";
 import { exportZip } from "../centres/exportZip";
 import { assignFeedPositions } from "../centres/feed";
 import { getPublishedContent } from "../content/publishedContent";
-import { parseDateCell } from "../csv/cellValues";
 import type { Database } from "../database/database";
 import { eraseContactDetails } from "../reports/eraseContactDetails";
+import { createArgumentParser, parseDate, resolveUserPath } from "./argumentParsers";
 
 const COLUMN_WIDTH = 11;
 
@@ -30,27 +28,12 @@ interface ExportOptions {
   output: string;
 }
 
-function createArgumentParser<Value>(
-  schema: z.ZodType<Value>,
-  expectation: string,
-): (text: string) => Value {
-  return (text) => {
-    const result = schema.safeParse(text);
-    if (!result.success) throw new InvalidArgumentError(`Expected ${expectation}.`);
-    return result.data;
-  };
-}
-
 const parseCentreId = createArgumentParser(contentIdSchema, "a centre id, such as wwbic");
 const parseTokenId = createArgumentParser(
   z.coerce.number().pipe(z.int32()),
   "an id from list-tokens",
 );
 const parseEmail = createArgumentParser(contactEmailSchema, "an e-mail address");
-const parseDate = createArgumentParser(
-  z.preprocess(parseDateCell, z.string()),
-  "yyyy-mm-dd or dd/mm/yyyy",
-);
 
 /** Catches a mistyped id. Before the first publish there is no list to check against. */
 async function assertCentreExists(database: Database, recordsCentreId: string): Promise<void> {
@@ -82,13 +65,11 @@ function formatTokens(tokens: TokenRow[]): string {
 async function exportReports(
   database: Database,
   recordsCentreId: string,
-  { from, to, output }: ExportOptions,
+  { from, to, output: outputPath }: ExportOptions,
 ): Promise<string> {
   if (from && to && from > to) throw new Error(`--from ${from} is after --to ${to}`);
   await assertCentreExists(database, recordsCentreId);
 
-  // npm runs scripts in the project's root, and keeps the caller's directory in INIT_CWD.
-  const outputPath = resolve(process.env.INIT_CWD ?? ".", output);
   const filter = {
     recordsCentreId,
     afterPosition: 0,
@@ -157,7 +138,7 @@ export function createAdminProgram(runAction: ActionRunner): Command {
     .argument("<centreId>", "such as wwbic", parseCentreId)
     .option("--from <date>", "the first day of observation", parseDate)
     .option("--to <date>", "the last day of observation", parseDate)
-    .requiredOption("--output <file>", "the ZIP file to create")
+    .requiredOption("--output <file>", "the ZIP file to create", resolveUserPath)
     .action((recordsCentreId: string, options: ExportOptions) =>
       runAction((database) => exportReports(database, recordsCentreId, options)),
     );

@@ -1,9 +1,4 @@
-import { describeError } from "../database/describeError";
 import { createContentProgram } from "./contentProgram";
+import { runProgram } from "./runProgram";
 
-try {
-  await createContentProgram().parseAsync();
-} catch (error) {
-  console.error(`error: ${describeError(error)}`);
-  process.exitCode = 1;
-}
+await runProgram(createContentProgram());

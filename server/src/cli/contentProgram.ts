@@ -1,6 +1,5 @@
 import { Command } from "commander";
 
-import { createPredictTidesCommand } from "../tides/predictTidesCommand";
 import {
   createImportTidesCommand,
   createImportZonesCommand,
@@ -14,6 +13,7 @@ import {
   createPostNoticeCommand,
   createWithdrawNoticeCommand,
 } from "./contentCommands/noticeCommands";
+import { createPredictTidesCommand } from "./contentCommands/predictTidesCommand";
 import {
   createPublishCommand,
   createPullCommand,

@@ -3,6 +3,8 @@ import { Readable } from "node:stream";
 
 import { CsvError as CsvSyntaxError, type Options, parse } from "csv-parse";
 
+import { normalizeName } from "./normalizeName";
+
 const DELIMITERS = [",", ";", "\t", "|"];
 /** Title rows and empty rows may precede the header, up to this row. */
 const MAX_HEADER_ROW_NUMBER = 30;
@@ -31,10 +33,6 @@ interface Header extends CsvRecord {
 
 /** A fault in a CSV file. The message names the row and the cause. */
 export class CsvError extends Error {}
-
-function normalizeName(name: string): string {
-  return name.toLowerCase().replace(/[^\p{L}\d]/gu, "");
-}
 
 function* sliceBytes(bytes: Uint8Array): Generator<Uint8Array> {
   for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {

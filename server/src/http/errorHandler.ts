@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
-import { createValidationError, HttpError } from "./httpError";
+import { createMediaTypeError, createValidationError, HttpError } from "./httpError";
 import { formatByteLimit } from "./limits";
 
 function getFieldErrors({
@@ -28,7 +28,7 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
       `The body exceeds the limit of ${formatByteLimit(request.routeOptions.bodyLimit)}`,
     );
   }
-  if (statusCode === 415) return new HttpError(415, "unsupportedMediaType", message);
+  if (statusCode === 415) return createMediaTypeError(request);
   if (statusCode === 429) return new HttpError(429, "rateLimited", message);
   return new HttpError(422, "validationFailed", message);
 }

@@ -6,7 +6,7 @@ import {
   LogController,
 } from "fastify";
 
-import { describeError } from "../database/describeError";
+import { describeError } from "../describeError";
 
 export interface LogStream {
   write: (line: string) => void;

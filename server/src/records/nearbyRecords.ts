@@ -5,8 +5,8 @@ import type { NearbyRecord } from "@glannau/core/reports/nearbyRecords";
 import { sql } from "drizzle-orm";
 
 import type { Database } from "../database/database";
+import { HECTAD_M, MONAD_M } from "./gridSquares";
 import { normalizeScientificName } from "./parseRecord";
-import { HECTAD_M, MONAD_M } from "./tables";
 
 const MAX_RECORD_COUNT = 20;
 const NEIGHBOUR_OFFSETS_M = [-HECTAD_M, 0, HECTAD_M];

@@ -8,7 +8,8 @@ import type { LocalDate } from "@glannau/core/time/londonTime";
 
 import { parseDateCell, parseDecimalCell } from "../csv/cellValues";
 import type { CsvRow } from "../csv/readCsv";
-import { type centreRecords, HECTAD_M, MONAD_M } from "./tables";
+import { HECTAD_M, MONAD_M } from "./gridSquares";
+import type { centreRecords } from "./tables";
 
 const MAX_TEXT_LENGTH = 255;
 

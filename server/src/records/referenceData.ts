@@ -4,9 +4,10 @@ import type { Species } from "@glannau/core/content/species";
 
 import { getPublishedState } from "../content/publishedContent";
 import type { Database } from "../database/database";
+import { HECTAD_M } from "./gridSquares";
 
 /** No editor maintains the sensitivity of an unpublished species, so it gets the strictest. */
-export const UNKNOWN_SPECIES_PRIVACY = { isSensitive: true, publicResolutionM: 10_000 } as const;
+export const UNKNOWN_SPECIES_PRIVACY = { isSensitive: true, publicResolutionM: HECTAD_M } as const;
 
 /** The content that reports and records refer to, including species and sites since removed. */
 export interface ReferenceData {

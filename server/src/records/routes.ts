@@ -6,7 +6,7 @@ import { z } from "zod";
 
 import { getRecordsCentreId, requireCentre } from "../auth/guards";
 import { CsvError } from "../csv/readCsv";
-import { HttpError } from "../http/httpError";
+import { createMediaTypeError, HttpError } from "../http/httpError";
 import { MAX_UPLOAD_BYTES } from "../http/limits";
 import type { RoutePlugin } from "../http/routePlugin";
 import { importRecords } from "./importRecords";
@@ -55,8 +55,7 @@ export const recordRoutes: RoutePlugin = async (server, { database, getNow }) =>
     "/centre/records",
     { onRequest: requireCentre(database), bodyLimit: MAX_UPLOAD_BYTES, schema: uploadSchema },
     async (request) => {
-      if (!Buffer.isBuffer(request.body))
-        throw new HttpError(415, "unsupportedMediaType", "Expected Content-Type text/csv");
+      if (!Buffer.isBuffer(request.body)) throw createMediaTypeError(request);
 
       const { speciesById } = await loadReferenceData(database);
       const upload = {

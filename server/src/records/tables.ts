@@ -1,8 +1,5 @@
 import { date, index, integer, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
 
-export const MONAD_M = 1000;
-export const HECTAD_M = 10_000;
-
 /** Records uploaded by the centres. No position finer than 1 km, and no other column, is stored. */
 export const centreRecords = pgTable(
   "centre_records",

@@ -7,8 +7,8 @@ import {
 import { REPORT_PART_NAME } from "@glannau/core/reports/report";
 import type { FastifyRequest } from "fastify";
 
-import { describeError } from "../database/describeError";
-import { HttpError } from "../http/httpError";
+import { describeError } from "../describeError";
+import { createMediaTypeError, HttpError } from "../http/httpError";
 import { formatByteLimit } from "../http/limits";
 import { createReportError } from "./reportError";
 
@@ -43,8 +43,7 @@ async function readPart({ fieldname, file }: MultipartFile): Promise<Buffer> {
 
 /** Reads the multipart body of `request` into memory. Throws `HttpError` as soon as it passes a limit. */
 export async function readParts(request: FastifyRequest): Promise<Parts> {
-  if (!request.isMultipart())
-    throw new HttpError(415, "unsupportedMediaType", "Expected Content-Type multipart/form-data");
+  if (!request.isMultipart()) throw createMediaTypeError(request);
 
   const parts: Parts = new Map();
   let photoCount = 0;

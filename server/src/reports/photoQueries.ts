@@ -10,6 +10,12 @@ export interface EncodedPhoto {
   jpeg: Buffer;
 }
 
+interface CentrePhotoKey {
+  recordsCentreId: string;
+  serverId: string;
+  photoId: string;
+}
+
 /** Returns the report's `photoIds`, locking its row if called in a transaction. Throws a 404 error. */
 export async function getDeclaredPhotoIds(
   database: Database | Transaction,
@@ -68,11 +74,7 @@ export async function deleteUndeclaredPhotos(database: Database, serverId: strin
 /** Returns a photo's JPEG, or undefined if it does not exist or its report belongs to another centre. */
 export async function findCentrePhoto(
   database: Database,
-  {
-    recordsCentreId,
-    serverId,
-    photoId,
-  }: { recordsCentreId: string; serverId: string; photoId: string },
+  { recordsCentreId, serverId, photoId }: CentrePhotoKey,
 ): Promise<Buffer | undefined> {
   if (!isServerId(serverId)) return undefined;
 

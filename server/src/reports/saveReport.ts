@@ -16,6 +16,9 @@ const UPSERT_STATEMENT = `
   where not exists (select from publications where published_at > $1)
   on conflict (local_id) do update set
     revision = excluded.revision, records_centre_id = excluded.records_centre_id,
+    former_centre_ids = array_remove(
+      reports.former_centre_ids || reports.records_centre_id, excluded.records_centre_id
+    ),
     type = excluded.type, species_id = excluded.species_id, site_id = excluded.site_id,
     observed_at = excluded.observed_at, lat = excluded.lat, lon = excluded.lon,
     accuracy_m = excluded.accuracy_m, count = excluded.count, condition = excluded.condition,

@@ -1,4 +1,5 @@
 import type { ReportType, SiteCondition } from "@glannau/core/reports/report";
+import { sql } from "drizzle-orm";
 import {
   bigint,
   doublePrecision,
@@ -24,6 +25,8 @@ export const reports = pgTable(
     localId: uuid().notNull().unique("reports_local_id_unique"),
     revision: integer().notNull(),
     recordsCentreId: text().notNull(),
+    /** The other centres that earlier revisions were routed to. */
+    formerCentreIds: text().array().notNull().default([]),
     type: text().$type<ReportType>().notNull(),
     speciesId: text(),
     siteId: text(),
@@ -44,7 +47,12 @@ export const reports = pgTable(
     /** Null after each change, until `assignFeedPositions` next runs. */
     feedPosition: bigint({ mode: "number" }),
   },
-  (table) => [index("reports_feed_index").on(table.recordsCentreId, table.feedPosition)],
+  (table) => [
+    index("reports_feed_index").on(table.recordsCentreId, table.feedPosition),
+    index("reports_transferred_index")
+      .on(table.serverId)
+      .where(sql`former_centre_ids <> '{}'`),
+  ],
 );
 
 export const reportPhotos = pgTable(

@@ -4,6 +4,7 @@ import { parse } from "csv-parse/sync";
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { reports } from "../../src/reports/tables";
+import { createSpecies } from "../support/contentFixtures";
 import { publishReportContent } from "../support/reportContent";
 import { createReportRow, getAsCentre, getTestNow, submitReport } from "../support/reportFixtures";
 import { setUpTestServer } from "../support/testServer";
@@ -180,6 +181,15 @@ describe("the Darwin Core export", () => {
       ]);
     },
   );
+
+  it("generalises a species that is limited to 10 km but not marked sensitive", async () => {
+    const species = [createSpecies({ isSensitive: false, publicResolutionM: 10_000 })];
+    await publishReportContent(api.database, { species });
+
+    await submitReport(api.server, { speciesId: "puffin" });
+
+    expect(await exportRows("dwc")).toMatchObject([{ gridReference: "SM70", decimalLatitude: "" }]);
+  });
 
   it("keeps the name of a species that an editor has removed, at 10 km", async () => {
     await submitReport(api.server, { speciesId: "puffin" });

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { sql } from "drizzle-orm";
-import { beforeAll, beforeEach, expect, it } from "vitest";
+import { beforeAll, beforeEach, describe, expect, it } from "vitest";
 
 import { runTransaction } from "../../src/database/database";
 import { reports } from "../../src/reports/tables";
@@ -110,6 +110,12 @@ it("gives rcahmw an archaeology report with the site's NPRN, condition and photo
   ]);
 });
 
+it("omits a site condition that was sent with a sighting", async () => {
+  await submitReport(api.server, { condition: "damaged" });
+
+  expect((await readFeed()).reports).toMatchObject([{ condition: null }]);
+});
+
 it("pages through the reports once each, and then keeps its cursor", async () => {
   const serverIds = [];
   for (const second of [1, 2, 3]) {
@@ -193,6 +199,45 @@ it("gives a new revision again under the same serverId", async () => {
   await submitReport(api.server, { localId, revision: 2, count: 4 });
 
   expect((await readFeed({ after: nextCursor })).reports).toMatchObject([{ serverId, count: 4 }]);
+});
+
+describe("a revision that moves a report to another centre", () => {
+  const localId = randomUUID();
+  let serverId;
+  let cursor;
+
+  beforeEach(async () => {
+    serverId = await submitReport(api.server, { localId });
+    cursor = (await readFeed()).nextCursor;
+    await submitReport(api.server, { localId, revision: 2, lat: 52.804, lon: -4.711 });
+  });
+
+  it("reaches the new centre", async () => {
+    expect(await readFeed({}, "cofnod")).toMatchObject({
+      reports: [{ serverId }],
+      transferredIds: [],
+    });
+  });
+
+  it("is listed as transferred for the previous centre", async () => {
+    expect(await readFeed({ after: cursor })).toMatchObject({
+      reports: [],
+      transferredIds: [serverId],
+    });
+  });
+
+  it("is not listed for a centre that never had the report", async () => {
+    expect((await readFeed({}, "rcahmw")).transferredIds).toEqual([]);
+  });
+
+  it("is undone by a revision that moves the report back", async () => {
+    await submitReport(api.server, { localId, revision: 3 });
+
+    expect(await readFeed({ after: cursor })).toMatchObject({
+      reports: [{ serverId, revision: 3 }],
+      transferredIds: [],
+    });
+  });
 });
 
 it("withholds a report that has lacked a photo for just under 7 days", async () => {

@@ -1,17 +1,17 @@
 import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 
 import { parse } from "csv-parse/sync";
 import { unzipSync } from "fflate";
-import { afterEach, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { beforeAll, beforeEach, describe, expect, it } from "vitest";
 
 import { tokens } from "../../src/auth/tables";
 import { createAdminProgram } from "../../src/cli/adminProgram";
 import { reportPhotos, reports } from "../../src/reports/tables";
+import { createTemporaryDirectory } from "../support/contentFixtures";
 import { publishReportContent } from "../support/reportContent";
 import {
   createJpeg,
@@ -119,7 +119,6 @@ describe("erase-contact", () => {
 });
 
 describe("export", () => {
-  let outputDirectory;
   let outputPath;
 
   async function exportFiles(...options) {
@@ -129,10 +128,8 @@ describe("export", () => {
   }
 
   beforeEach(async () => {
-    outputDirectory = await mkdtemp(join(tmpdir(), "glannau-export-"));
-    outputPath = join(outputDirectory, "wwbic.zip");
+    outputPath = join(await createTemporaryDirectory(), "wwbic.zip");
   });
-  afterEach(() => rm(outputDirectory, { recursive: true }));
 
   it("writes the spreadsheet and the photos that it names, for one centre", async () => {
     for (const position of [{}, { lat: 52.804, lon: -4.711 }]) {

@@ -14,6 +14,7 @@ import {
   createContentDirectory,
   createImage,
   createTemporaryDirectory,
+  createTemporaryFile,
   createTideEvent,
   editItemFile,
 } from "../support/contentFixtures";
@@ -57,12 +58,6 @@ async function publishColleagueEdit(filePath, fields) {
   const directory = await pullNewDirectory();
   await editItemFile(directory, filePath, fields);
   await runCommand("publish", directory);
-}
-
-async function createInputFile(data) {
-  const filePath = join(await createTemporaryDirectory(), "input");
-  await writeFile(filePath, data);
-  return filePath;
 }
 
 describe("publish", () => {
@@ -118,6 +113,22 @@ describe("publish", () => {
     await expect(runCommand("publish", await createContentDirectory())).rejects.toThrow(
       /never pulled.*\s+species\/puffin/,
     );
+  });
+
+  it("tells a copy that was never pulled which pull option it needs", async () => {
+    await runCommand("publish", await createContentDirectory(createContent({ species: [] })));
+
+    await expect(runCommand("publish", await createContentDirectory())).rejects.toThrow(
+      "pull --prefer server",
+    );
+  });
+
+  it("accepts edits from a new copy once it has been found equal to the server's", async () => {
+    await createPublishedDirectory();
+    const directory = await createPublishedDirectory();
+    await editItemFile(directory, ZONE_FILE, { status: "law" });
+
+    expect(await runCommand("publish", directory)).toContain("0 added, 1 changed, 0 removed");
   });
 
   it("undoes a colleague's change with --overwrite", async () => {
@@ -224,7 +235,9 @@ it("import-zones writes nothing if one new zone is incomplete", async () => {
     properties: { id },
     geometry,
   }));
-  const layerPath = await createInputFile(JSON.stringify({ type: "FeatureCollection", features }));
+  const layerPath = await createTemporaryFile(
+    JSON.stringify({ type: "FeatureCollection", features }),
+  );
 
   await expect(runCommand("import-zones", layerPath, "--directory", directory)).rejects.toThrow(
     "item south-haven, field type",
@@ -234,7 +247,7 @@ it("import-zones writes nothing if one new zone is incomplete", async () => {
 
 it("import-tides replaces the prediction of the same tide", async () => {
   const directory = await createContentDirectory();
-  const tablePath = await createInputFile("date,time,type,height\n01/07/2027,06:52,HW,4.2");
+  const tablePath = await createTemporaryFile("date,time,type,height\n01/07/2027,06:52,HW,4.2");
 
   await runCommand(
     "import-tides",
@@ -252,7 +265,7 @@ it("import-tides replaces the prediction of the same tide", async () => {
 
 it("upload-photo adds a credited photo, which a publish sends with its size", async () => {
   const directory = await createPublishedDirectory();
-  const imagePath = await createInputFile(await createImage(80, 60).png().toBuffer());
+  const imagePath = await createTemporaryFile(await createImage(80, 60).png().toBuffer());
 
   await runCommand(
     "upload-photo",
@@ -275,7 +288,7 @@ it("upload-photo adds a credited photo, which a publish sends with its size", as
 it("upload-panorama replaces one view of a scene", async () => {
   const [scene] = (await publishRepositoryContent(api.database)).scenes;
   const directory = await pullNewDirectory();
-  const imagePath = await createInputFile(await createImage(80, 40).png().toBuffer());
+  const imagePath = await createTemporaryFile(await createImage(80, 40).png().toBuffer());
 
   await runCommand(
     "upload-panorama",

@@ -139,6 +139,25 @@ describe("POST /centre/records", () => {
     expect(response.json().message).toContain('Row 2: decimalLatitude is "-5.296"');
   });
 
+  it("names the expected Content-Type when it receives curl's default", async () => {
+    const headers = {
+      ...(await api.createCentreHeaders("wwbic")),
+      "content-type": "application/x-www-form-urlencoded",
+    };
+
+    const response = await api.server.inject({
+      method: "POST",
+      url: "/centre/records",
+      headers,
+      payload: HEADER,
+    });
+
+    expect(response.json()).toEqual({
+      code: "unsupportedMediaType",
+      message: "Expected Content-Type text/csv",
+    });
+  });
+
   it("refuses a file over 50 MB from its Content-Length", async () => {
     const headers = {
       ...(await api.createCentreHeaders("wwbic")),

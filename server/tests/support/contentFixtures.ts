@@ -91,6 +91,12 @@ export async function createTemporaryDirectory() {
   return directory;
 }
 
+export async function createTemporaryFile(data) {
+  const filePath = join(await createTemporaryDirectory(), "input");
+  await writeFile(filePath, data);
+  return filePath;
+}
+
 export async function createContentDirectory(content = createContent()) {
   const directory = await createTemporaryDirectory();
   const emptyContent = buildContent(() => []);

@@ -3,7 +3,7 @@ import { userInfo } from "node:os";
 
 import { Client, escapeIdentifier } from "pg";
 
-import { describeError } from "../../src/database/describeError";
+import { describeError } from "../../src/describeError";
 
 const SOCKET_DIRECTORY = process.platform === "darwin" ? "/tmp" : "/var/run/postgresql";
 

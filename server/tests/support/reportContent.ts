@@ -1,14 +1,11 @@
-import { fileURLToPath } from "node:url";
-
 import type { Area } from "@glannau/core/content/area";
 import { buildContent } from "@glannau/core/content/collections";
 import { type Content, contentSchemas, type ContentType } from "@glannau/core/content/content";
 
+import { CONTENT_DIRECTORY } from "../../src/content/directory/layout";
 import { loadContentDirectory } from "../../src/content/loadContentDirectory";
 import { publishContent } from "../../src/content/publishContent";
 import type { Database } from "../../src/database/database";
-
-export const CONTENT_DIRECTORY = fileURLToPath(new URL("../../../content", import.meta.url));
 
 type ContentSource = Partial<Record<ContentType, object[]>>;
 

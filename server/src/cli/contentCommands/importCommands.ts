@@ -7,11 +7,12 @@ import { updateContentDirectory } from "../../content/directory/updateContentDir
 import { importZones, type ZoneImportOptions } from "../../content/import/importZones";
 import { readTideTable, type TideImportOptions } from "../../content/import/readTideTable";
 import { COORDINATE_SYSTEMS } from "../../content/import/readZoneLayer";
-import { TIME_ZONES } from "../../content/import/tideTime";
 import { replaceTideEvents } from "../../content/import/replaceTideEvents";
-import { describeError } from "../../database/describeError";
+import { TIME_ZONES } from "../../content/import/tideTime";
+import { describeError } from "../../describeError";
+import { resolveUserPath } from "../argumentParsers";
 import { printLocalChanges } from "./output";
-import { createDirectoryOption, resolveUserPath } from "./paths";
+import { createDirectoryOption } from "./paths";
 
 async function runImport(
   filePath: string,

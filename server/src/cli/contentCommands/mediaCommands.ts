@@ -5,8 +5,9 @@ import { Command, Option } from "commander";
 
 import { attachImage, type ImageTarget } from "../../content/editor/attachImage";
 import { createEditorClient } from "../../content/editor/editorClient";
+import { resolveUserPath } from "../argumentParsers";
 import { printLocalChanges } from "./output";
-import { createDirectoryOption, resolveUserPath } from "./paths";
+import { createDirectoryOption } from "./paths";
 
 const PANORAMA_VIEWS = ["now", "changed"] as const;
 

@@ -6,11 +6,11 @@ import {
   getLondonInstant,
   getLondonTime,
 } from "@glannau/core/time/londonTime";
-import { Command, InvalidArgumentError } from "commander";
+import { Command } from "commander";
 
 import { createEditorClient } from "../../content/editor/editorClient";
 import { findMissingTranslations } from "../../content/validation/fieldChecks";
-import { parseDateCell } from "../../csv/cellValues";
+import { parseDate } from "../argumentParsers";
 import { printWarning } from "./output";
 
 interface NoticeOptions {
@@ -24,10 +24,7 @@ interface NoticeOptions {
 
 /** Returns the last second of the day `text` in Wales. */
 function parseEndOfDay(text: string): Date {
-  const date = parseDateCell(text);
-  if (date === undefined)
-    throw new InvalidArgumentError("Expected a real date as yyyy-mm-dd or dd/mm/yyyy.");
-  return new Date(getLondonInstant(addDays(date, 1), "00:00").getTime() - SECOND_MS);
+  return new Date(getLondonInstant(addDays(parseDate(text), 1), "00:00").getTime() - SECOND_MS);
 }
 
 function formatNotice({ id, expiresAt, zoneId, titleEn, titleCy, bodyEn, bodyCy }: Notice): string {

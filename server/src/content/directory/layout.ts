@@ -1,4 +1,9 @@
+import { fileURLToPath } from "node:url";
+
 import type { ContentType } from "@glannau/core/content/content";
+
+/** The repository's `content/` directory. */
+export const CONTENT_DIRECTORY = fileURLToPath(new URL("../../../../content", import.meta.url));
 
 /** Tide events are too many for a file each, so they share one array. */
 export const TIDE_EVENTS_FILE_PATH = "tide-events.json";

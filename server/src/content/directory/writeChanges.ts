@@ -2,11 +2,16 @@ import { rm } from "node:fs/promises";
 import { join } from "node:path";
 
 import type { Content } from "@glannau/core/content/content";
+import type { TideEvent } from "@glannau/core/content/tide";
 
-import { writeTideEventsFile } from "../../tides/tideEventsFile";
 import { applyChanges, type ContentChange } from "../diffContent";
 import type { JsonObject } from "../json";
-import { GEOMETRY_FIELDS, getItemFilePath, getMarkdownFilePaths } from "./layout";
+import {
+  GEOMETRY_FIELDS,
+  getItemFilePath,
+  getMarkdownFilePaths,
+  TIDE_EVENTS_FILE_PATH,
+} from "./layout";
 import { writeTextFile } from "./textFiles";
 
 /** Keeps the geometry on one line, so that the properties stay readable. */
@@ -18,6 +23,11 @@ function formatFeature(item: JsonObject, geometryField: string): string {
   "geometry": ${JSON.stringify(geometry)}
 }
 `;
+}
+
+/** Keeps each of `events` on one line. */
+function formatTideEvents(events: TideEvent[]): string {
+  return `[\n${events.map((event) => JSON.stringify(event)).join(",\n")}\n]\n`;
 }
 
 /** Returns the text of each of an item's files, by path. */
@@ -49,6 +59,7 @@ export async function writeChanges(
     }
   }
   if (changes.some(({ type }) => type === "tideEvents")) {
-    await writeTideEventsFile(directory, applyChanges(content, changes).tideEvents);
+    const { tideEvents } = applyChanges(content, changes);
+    await writeTextFile(join(directory, TIDE_EVENTS_FILE_PATH), formatTideEvents(tideEvents));
   }
 }

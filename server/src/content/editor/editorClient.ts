@@ -4,7 +4,7 @@ import { type MediaFile, mediaFileSchema } from "@glannau/core/content/media";
 import { type Notice, noticeSchema, noticesResponseSchema } from "@glannau/core/content/notice";
 import { z } from "zod";
 
-import { describeError } from "../../database/describeError";
+import { describeError } from "../../describeError";
 import { parseEnvironment } from "../../environment";
 import { formatByteLimit, MAX_UPLOAD_BYTES } from "../../http/limits";
 import type { MediaKind } from "../../media/encodeMedia";

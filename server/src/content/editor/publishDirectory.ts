@@ -20,9 +20,12 @@ function assertCopyIsCurrent(differences: Difference[], hasMergeBase: boolean): 
   const heading = hasMergeBase
     ? "This copy is outdated. Publishing it would undo changes on the server to:"
     : "This copy may be outdated: it was never pulled from this server, or the server was restored. It differs in:";
+  const pullAdvice = hasMergeBase
+    ? "Run pull, which keeps your edits"
+    : "Run pull --prefer server to replace your versions";
   throw new Error(
     `${formatErrorList(heading, listItems(outdatedItems))}\n` +
-      "Nothing was published. Run pull, which keeps your edits, or pass --overwrite to replace the server's versions.",
+      `Nothing was published. ${pullAdvice}, or pass --overwrite to replace the server's versions.`,
   );
 }
 

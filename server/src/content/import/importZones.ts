@@ -4,8 +4,8 @@ import { type Zone, zoneSchema } from "@glannau/core/content/zone";
 import type { Coordinate, PolygonGeometry } from "@glannau/core/geo/geometry";
 import { rewind } from "@turf/rewind";
 
+import { normalizeName } from "../../csv/normalizeName";
 import type { JsonObject } from "../json";
-import { normalizeName } from "./normalizeName";
 import { type CoordinateSystem, readZoneLayer, type ZoneFeature } from "./readZoneLayer";
 
 const ZONE_FIELDS = new Map(

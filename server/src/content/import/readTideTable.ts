@@ -8,9 +8,9 @@ import {
 import { HOUR_MS } from "@glannau/core/time/durations";
 
 import { parseDecimalCell } from "../../csv/cellValues";
+import { normalizeName } from "../../csv/normalizeName";
 import { CsvError, type CsvRow, readCsvRows } from "../../csv/readCsv";
-import { describeError } from "../../database/describeError";
-import { normalizeName } from "./normalizeName";
+import { describeError } from "../../describeError";
 import { SAME_TIDE_INTERVAL_MS } from "./replaceTideEvents";
 import { parseTideTime, type TimeZone } from "./tideTime";
 

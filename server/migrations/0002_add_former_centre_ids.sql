@@ -1,0 +1,2 @@
+ALTER TABLE "reports" ADD COLUMN "former_centre_ids" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+CREATE INDEX "reports_transferred_index" ON "reports" USING btree ("server_id") WHERE former_centre_ids <> '{}';
