@@ -1,5 +1,5 @@
-// descriptions.csv is model-labelled: one plain description of each species, with the answers that a
-// visitor would give. It is not generated from the species' traits, and often disagrees with them.
+// The CSV files are model-labelled: a visitor's answers for every species, written without sight of
+// its traits. impreciseAnswers.csv has less usual settings, misjudged sizes and partial colours.
 import { readFileSync } from "node:fs";
 
 import { COLOURS, SIZE_CLASSES, SPECIES_KINDS } from "@glannau/core/content/species";
@@ -17,28 +17,33 @@ const OPTIONS = {
 };
 
 const { species } = getContent();
-const rows = readFileSync(require.resolve("./descriptions.csv"), "utf8")
-  .trim()
-  .split("\n")
-  .slice(1);
-const sightings = rows.map((row) => {
-  const [speciesId, , month, areaId, kind, setting, sizeClass, colours] = row.split(",");
-  return {
-    speciesId,
-    context: { month: Number(month), areaId },
-    answers: { kind, setting, sizeClass, colours: colours.split(" ") },
-  };
-});
+const sightings = readSightings("./descriptions.csv");
+const typicalSightings = readSightings("./typicalAnswers.csv");
+
+/** A file without `month` and `areaId` columns gives sightings in July with no position. */
+function readSightings(filePath) {
+  const [columnNames, ...rows] = readFileSync(require.resolve(filePath), "utf8")
+    .trim()
+    .split("\n")
+    .map((line) => line.split(","));
+  return rows
+    .map((cells) => Object.fromEntries(columnNames.map((name, index) => [name, cells[index]])))
+    .map(({ speciesId, month = 7, areaId, kind, setting, sizeClass, colours }) => ({
+      speciesId,
+      context: { month: Number(month), areaId },
+      answers: { kind, setting, sizeClass, colours: colours.split(" ") },
+    }));
+}
 
 function replaceAnswer(sighting, question, answer) {
   return { ...sighting, answers: { ...sighting.answers, [question]: answer } };
 }
 
-function getWrongAnswers({ answers }, question) {
-  const options = OPTIONS[question].filter(
-    (option) => ![answers[question]].flat().includes(option),
-  );
-  return question === "colours" ? options.map((colour) => [colour]) : options;
+/** Returns one copy of `sighting` for each wrong option of `question`. */
+function createWrongAnswerCases(sighting, question) {
+  return OPTIONS[question]
+    .filter((option) => ![sighting.answers[question]].flat().includes(option))
+    .map((option) => replaceAnswer(sighting, question, question === "colours" ? [option] : option));
 }
 
 function getTopFiveRate(cases) {
@@ -67,9 +72,27 @@ it.each(QUESTIONS)("keeps that rate when %s is skipped", (question) => {
 });
 
 it.each(QUESTIONS)("keeps that rate over every wrong answer for %s", (question) => {
-  const cases = sightings.flatMap((sighting) =>
-    getWrongAnswers(sighting, question).map((answer) => replaceAnswer(sighting, question, answer)),
+  const cases = sightings.flatMap((sighting) => createWrongAnswerCases(sighting, question));
+
+  expect(getTopFiveRate(cases)).toBeGreaterThanOrEqual(MIN_TOP_FIVE_RATE);
+});
+
+it.each(QUESTIONS)("keeps that rate without a position when %s is skipped", (question) => {
+  const cases = typicalSightings.map((sighting) => replaceAnswer(sighting, question, undefined));
+
+  expect(getTopFiveRate(cases)).toBeGreaterThanOrEqual(MIN_TOP_FIVE_RATE);
+});
+
+it("keeps that rate without a position over the wrong answers of all questions", () => {
+  const cases = typicalSightings.flatMap((sighting) =>
+    QUESTIONS.flatMap((question) => createWrongAnswerCases(sighting, question)),
   );
+
+  expect(getTopFiveRate(cases)).toBeGreaterThanOrEqual(MIN_TOP_FIVE_RATE);
+});
+
+it("keeps that rate for imprecise answers", () => {
+  const cases = readSightings("./impreciseAnswers.csv");
 
   expect(getTopFiveRate(cases)).toBeGreaterThanOrEqual(MIN_TOP_FIVE_RATE);
 });

@@ -36,6 +36,15 @@ it("lets one fitting answer outweigh both the month and the area", () => {
   expect(rankIds(species, { kind: "wader", setting: "estuary" })).toEqual(["fitting", "local"]);
 });
 
+it("ranks a species of an adjacent setting above one of an unrelated setting", () => {
+  const species = [
+    createWader("unrelated", { habitats: ["cliff"] }),
+    createWader("adjacent", { habitats: ["estuary"] }),
+  ];
+
+  expect(rankIds(species, { kind: "wader", setting: "beach" })).toEqual(["adjacent", "unrelated"]);
+});
+
 it("names the answers that a candidate does not fit", () => {
   const [candidate] = rankSpecies(
     [createWader("redshank")],
