@@ -13,7 +13,9 @@ const FIELD_BOOSTS = { nameEn: 3, nameCy: 3, aliases: 1.5 };
 
 /** A shorter word is within one edit of too many others. */
 const MIN_TYPO_WORD_LENGTH = 4;
-const MAX_EDITS_PER_CHARACTER = 0.2;
+
+/** MiniSearch rounds this to one edit in a word of up to six letters, and two from seven. */
+const MAX_EDITS_PER_CHARACTER = 0.22;
 
 const indexes = new WeakMap<readonly SearchableItem[], MiniSearch>();
 
@@ -51,9 +53,8 @@ function getIndex(items: readonly SearchableItem[]): MiniSearch {
 
 /** Matches every word, or all of them as one word, as "oyster catcher" does "oystercatcher". */
 function createPrefixQuery(words: string[]): Query {
-  const everyWord: Query = { combineWith: "AND", queries: words };
-  const queries = words.length > 1 ? [everyWord, words.join("")] : [everyWord];
-  return { combineWith: "OR", fields: WORD_FIELDS, queries };
+  const everyWord: Query = { combineWith: "AND", fields: WORD_FIELDS, queries: words };
+  return words.length > 1 ? { combineWith: "OR", queries: [everyWord, words.join("")] } : everyWord;
 }
 
 /** Returns `word` with each adjacent pair of letters swapped, which MiniSearch counts as two edits. */

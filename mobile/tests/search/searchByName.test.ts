@@ -9,6 +9,7 @@ function searchIds(query) {
 
 it.each([
   ["bran goesgoch", "chough"],
+  ["bran goes goch", "chough"],
   ["PÂL", "puffin"],
   ["pal", "puffin"],
   ["black backed gull", "great-black-backed-gull"],
@@ -17,6 +18,7 @@ it.each([
   ["rissos", "rissos-dolphin"],
   ["guilemot", "guillemot"],
   ["pufifn", "puffin"],
+  ["beadlet anenome", "beadlet-anemone"],
   ["oyster catcher", "oystercatcher"],
   ["seaholly", "sea-holly"],
   ["mor wennol", "sandwich-tern"],
@@ -41,7 +43,7 @@ it("leaves out near misses when the query matches as typed", () => {
   expect(searchIds("seal")).toEqual(["grey-seal"]);
 });
 
-it.each(["", "?!", "🦀", "zebra"])("finds nothing for %p", (query) => {
+it.each(["", "?!", "🦀", "zebra", "walrus", "morfil"])("finds nothing for %p", (query) => {
   expect(searchIds(query)).toEqual([]);
 });
 
