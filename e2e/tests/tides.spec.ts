@@ -45,3 +45,15 @@ test("dragging along the curve gives the approximate height at that time", async
 
   await expect(page.getByText("12:00, rising").locator("..")).toHaveText(/3\.3 m.*approx\./);
 });
+
+test("a drag that starts vertically on the curve selects no time", async ({ page }) => {
+  await openApp(page, { path: "/tides?portId=milford-haven" });
+  const { x, y, width } = await page.getByRole("img", { name: /^Curve/ }).boundingBox();
+
+  await page.mouse.move(x + 20, y + 100);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + 60, { steps: 5 });
+  await page.mouse.move(x + width / 2, y + 60, { steps: 10 });
+
+  await expect(page.getByText("Now, falling")).toBeVisible();
+});

@@ -87,6 +87,19 @@ test("a chosen area replaces the nearest one and survives a restart", async ({ p
   await expect(page.getByRole("button", { name: "Conwy, Your chosen area" })).toBeVisible();
 });
 
+test("choosing the nearest area asks for location access and then shows that area", async ({
+  page,
+}) => {
+  await openApp(page, { path: "/invasives", device: { locationPermission: "undetermined" } });
+  await page.getByRole("button", { name: "All of Wales" }).click();
+
+  await page.getByRole("radio", { name: "Nearest area to you" }).click();
+
+  await expect(
+    page.getByRole("button", { name: "Pembrokeshire, Nearest area to you" }),
+  ).toBeVisible();
+});
+
 test("Report on an invasive species prefills an invasive report", async ({ page }) => {
   await openApp(page, { path: "/species/wireweed" });
 

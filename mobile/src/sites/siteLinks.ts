@@ -13,5 +13,5 @@ export function openSite(siteId: string): void {
 
 /** Opens an archaeology report on `siteId`, or on a new find if it is undefined. */
 export function openSiteReport(siteId?: string): void {
-  router.push({ pathname: "/report/new", params: { type: "archaeology", siteId } });
+  router.navigate({ pathname: "/report/new", params: { type: "archaeology", siteId } });
 }

@@ -12,3 +12,8 @@ export function openSpeciesPicture(id: string, photoIndex?: number): void {
 export function openComparison(id: string, otherId: string): void {
   router.push({ pathname: "/species/[id]/compare", params: { id, otherId } });
 }
+
+/** Opens a report on `speciesId`, or with the species still to choose if it is undefined. */
+export function openSpeciesReport(type: "wildlife" | "invasive", speciesId?: string): void {
+  router.navigate({ pathname: "/report/new", params: { type, speciesId } });
+}

@@ -44,6 +44,12 @@ it("updates the present level when the tide turns", async () => {
   expect(screen.getByText("Now, rising")).toBeOnTheScreen();
 });
 
+it("limits the back swipe to the screen edge, so that a drag along the curve stays on Tides", async () => {
+  await renderApp("/tides");
+
+  expect(screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false })).not.toHaveLength(0);
+});
+
 it("gives sunrise and sunset in local time", async () => {
   await renderApp("/tides?portId=milford-haven");
 

@@ -102,6 +102,20 @@ it("offers a retry when a full-screen photograph fails to load", async () => {
   expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
 });
 
+it("gives no season caveat to a candidate that has no months", async () => {
+  const puffin = createSpecies({ traits: { kinds: ["diving-bird"] }, months: [] });
+  installTestServices();
+  await renderApp("/identify");
+  await act(async () => setContent({ ...bundledContent, species: [puffin] }));
+
+  fireEvent.press(screen.getByRole("radio", { name: "Diving seabird" }));
+  for (let skipCount = 0; skipCount < 3; skipCount += 1) {
+    fireEvent.press(screen.getByRole("button", { name: "Not sure, skip" }));
+  }
+
+  expect(screen.getByRole("button", { name: /^Puffin/ })).not.toHaveTextContent(/Less often seen/);
+});
+
 it("lists only the chosen group", async () => {
   installTestServices();
   await renderApp("/wildlife");

@@ -16,8 +16,9 @@ import { getDayRange, getDayTides, type Tide } from "../tideTable";
 import { CHART_HEIGHT, TideChart } from "./TideChart";
 import { TideReading } from "./TideReading";
 
-/** A drag selects a time once it has moved this far sideways; a vertical one scrolls the screen. */
+// A drag selects a time if it passes the horizontal threshold first, and otherwise scrolls.
 const DRAG_THRESHOLD_PT = 6;
+const SCROLL_THRESHOLD_PT = 8;
 
 interface TideCurveCardProps {
   table: readonly Tide[];
@@ -52,6 +53,7 @@ export function TideCurveCard({
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT])
+    .failOffsetY([-SCROLL_THRESHOLD_PT, SCROLL_THRESHOLD_PT])
     .onUpdate(({ x }) => setDraggedTimeMs(getTimeAtFraction(day, x / width)))
     .onFinalize(() => setDraggedTimeMs(undefined));
 

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import { ContentImage } from "@/content/components/ContentImage";
 import { illustrations } from "@/content/illustrations.generated";
-
 import { BADGE_SIZE, NumberBadge } from "@/ui/NumberBadge";
 
 export const ILLUSTRATION_ASPECT_RATIO = 4 / 3;

@@ -3,9 +3,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ContentText } from "@/content/components/ContentText";
-import type { TextVariant } from "@/ui/theme";
-
 import { NumberedRow } from "@/ui/NumberBadge";
+import type { TextVariant } from "@/ui/theme";
 
 interface FieldMarkListProps {
   fieldMarks: readonly FieldMark[];

@@ -29,7 +29,7 @@ export function SpeciesCard({ species, hasInvasiveTag }: SpeciesCardProps): Reac
       onPress={() => openSpecies(species.id)}
     >
       <SpeciesImage species={species} style={styles.picture} />
-      <ContentText item={species} field="name" variant="name" />
+      <ContentText item={species} field="name" variant="name" style={styles.name} />
       <AppText variant="caption" color="textSecondary" style={styles.scientificName}>
         {species.scientificName}
       </AppText>
@@ -43,7 +43,9 @@ export function SpeciesCard({ species, hasInvasiveTag }: SpeciesCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 10 / 9, marginBottom: 8, borderRadius: radii.card },
+  // Yoga subtracts a vertical margin from a height derived from aspectRatio, so the name has the gap.
+  picture: { aspectRatio: 10 / 9, borderRadius: radii.card },
+  name: { marginTop: 8 },
   scientificName: { fontFamily: fonts.italic },
   tag: { position: "absolute", top: 8, left: 8, right: 8 },
 });

@@ -3,7 +3,6 @@ import { getBoundsAround } from "@glannau/core/geo/bounds";
 import { getDistanceM } from "@glannau/core/geo/distance";
 import { getGridReference } from "@glannau/core/geo/gridReference";
 import { findNearestLocality } from "@glannau/core/geo/localities";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,6 +12,7 @@ import { CardList } from "@/ui/Card";
 import { IconButton } from "@/ui/IconButton";
 import { ListRow } from "@/ui/ListRow";
 import { Section } from "@/ui/Section";
+import { showOnMap } from "@/ui/showOnMap";
 
 const MAP_HEIGHT = 180;
 const MAP_MARGIN_M = 1500;
@@ -46,7 +46,7 @@ export function LocationSection({ site }: { site: Site }): ReactElement {
               variant="tonal"
               icon="map-outline"
               label={t("sites.detail.showOnMap")}
-              onPress={() => router.dismissTo({ pathname: "/map", params: point })}
+              onPress={() => showOnMap(point)}
             />
           }
         />

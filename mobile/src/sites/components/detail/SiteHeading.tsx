@@ -24,7 +24,7 @@ export function SiteHeading({ site }: { site: Site }): ReactElement {
   return (
     <View style={styles.heading}>
       <SiteCategoryLabel site={site} />
-      <ContentText role="heading" item={site} field="name" variant="title" style={styles.name} />
+      <ContentText role="heading" item={site} field="name" variant="compactTitle" />
       <AppText color="textSecondary" style={styles.subtitle}>
         {otherName === name ? countyName : `${otherName} · ${countyName}`}
       </AppText>
@@ -44,7 +44,5 @@ export function SiteHeading({ site }: { site: Site }): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { gap: 4 },
-  // Site names run to 40 characters, which take four lines at the full title size.
-  name: { fontSize: 28, lineHeight: 33 },
   subtitle: { marginBottom: 8 },
 });

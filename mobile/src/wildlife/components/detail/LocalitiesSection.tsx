@@ -1,7 +1,6 @@
 import type { Locality } from "@glannau/core/content/locality";
 import type { Species } from "@glannau/core/content/species";
 import { getPointsBounds, padBounds } from "@glannau/core/geo/bounds";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,11 +11,11 @@ import { useContent } from "@/content/contentStore";
 import { useContentText } from "@/content/useContentText";
 import { CardList } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
+import { NumberBadge } from "@/ui/NumberBadge";
 import { Section } from "@/ui/Section";
+import { showOnMap } from "@/ui/showOnMap";
 import { Touchable } from "@/ui/Touchable";
 import { useIsLargeText } from "@/ui/useLayout";
-
-import { NumberBadge } from "@/ui/NumberBadge";
 
 const MAP_HEIGHT = 220;
 const MAP_PADDING_M = 22_000;
@@ -37,12 +36,7 @@ function LocalityRow({ locality, markerNumber }: LocalityRowProps): ReactElement
         name: getText(locality, "name"),
         access: getText(locality, "access"),
       })}
-      onPress={() =>
-        router.dismissTo({
-          pathname: "/map",
-          params: { lat: locality.lat, lon: locality.lon },
-        })
-      }
+      onPress={() => showOnMap(locality)}
       style={[styles.locality, !isLargeText && styles.row]}
     >
       <NumberBadge value={markerNumber} />

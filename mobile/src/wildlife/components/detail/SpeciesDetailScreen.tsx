@@ -1,5 +1,4 @@
 import type { Species } from "@glannau/core/content/species";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,6 +14,7 @@ import { SeasonBar } from "@/ui/SeasonBar";
 import { Section } from "@/ui/Section";
 
 import { useCurrentMonth } from "../../hooks/useCurrentMonth";
+import { openSpeciesReport } from "../../speciesRoutes";
 import { hasBadges } from "../AnnotatedIllustration";
 import { FieldMarkList } from "../FieldMarkList";
 import { ConductSection } from "./ConductSection";
@@ -25,13 +25,6 @@ import { PhotosSection } from "./PhotosSection";
 import { SimilarSpeciesSection } from "./SimilarSpeciesSection";
 import { SpeciesHeading } from "./SpeciesHeading";
 import { SpeciesHeroPicture } from "./SpeciesHeroPicture";
-
-function openReportForm({ id, isInvasive }: Species): void {
-  router.push({
-    pathname: "/report/new",
-    params: { type: isInvasive ? "invasive" : "wildlife", speciesId: id },
-  });
-}
 
 export function SpeciesDetailScreen({ speciesId }: { speciesId: string }): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +42,9 @@ export function SpeciesDetailScreen({ speciesId }: { speciesId: string }): React
         <Button
           icon="camera-plus-outline"
           label={t("wildlife.detail.report")}
-          onPress={() => openReportForm(species)}
+          onPress={() =>
+            openSpeciesReport(species.isInvasive ? "invasive" : "wildlife", species.id)
+          }
         />
       }
     >

@@ -31,9 +31,10 @@ export function CandidateRow({
   const questions = mismatches
     .map((question) => t(`wildlife.identify.questionNames.${question}`).toLowerCase())
     .join(", ");
+  const isOutOfSeason = species.months.length > 0 && !species.months.includes(month);
   const caveats = [
     mismatches.length > 0 && t("wildlife.identify.mismatches", { questions }),
-    !species.months.includes(month) && t("wildlife.identify.outOfSeason"),
+    isOutOfSeason && t("wildlife.identify.outOfSeason"),
   ].filter((caveat) => caveat !== false);
 
   return (

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -18,6 +17,7 @@ import type { Answers, Question } from "../../answers";
 import { useCurrentMonth } from "../../hooks/useCurrentMonth";
 import { useNearestArea } from "../../hooks/useNearestArea";
 import { rankSpecies } from "../../rankSpecies";
+import { openSpeciesReport } from "../../speciesRoutes";
 import { AnswerSummary } from "./AnswerSummary";
 import { CandidateRow } from "./CandidateRow";
 
@@ -81,7 +81,7 @@ export function ResultsStep({
         message={t("wildlife.identify.noneOfThese.message")}
         action={{
           label: t("wildlife.detail.report"),
-          onPress: () => router.push({ pathname: "/report/new", params: { type: "wildlife" } }),
+          onPress: () => openSpeciesReport("wildlife"),
         }}
       />
       <Button variant="text" icon="restart" {...restartAction} />

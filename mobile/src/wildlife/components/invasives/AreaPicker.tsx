@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useContent } from "@/content/contentStore";
 import { useContentText } from "@/content/useContentText";
 import { useLanguage } from "@/i18n/i18n";
+import { ensureLocationAccess } from "@/location/ensureLocationAccess";
 import { updatePreferences } from "@/preferences/preferencesStore";
 import { sortByName } from "@/search/sortByName";
 import { Card, CardList } from "@/ui/Card";
@@ -40,6 +41,11 @@ export function AreaPicker({ chosenArea, nearestArea }: AreaPickerProps): ReactE
     runUserAction("save the chosen area", updatePreferences({ chosenAreaId }));
   }
 
+  function chooseNearestArea(): void {
+    chooseArea(null);
+    runUserAction("enable location", ensureLocationAccess());
+  }
+
   return (
     <Card>
       <ListRow
@@ -60,7 +66,7 @@ export function AreaPicker({ chosenArea, nearestArea }: AreaPickerProps): ReactE
                   : t("wildlife.invasives.nearestAreaUnknown")
               }
               isSelected={chosenArea === undefined}
-              onPress={() => chooseArea(null)}
+              onPress={chooseNearestArea}
             />
             {areas.map((area) => (
               <RadioRow

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/ui/AppText";
 import { Card } from "@/ui/Card";
+import { NumberedRow } from "@/ui/NumberBadge";
 import { Section } from "@/ui/Section";
 
 import { CodeLinkRow } from "../CodeLinkRow";
-import { NumberedRow } from "@/ui/NumberBadge";
 
 const STEPS = ["photograph", "contain", "report"] as const;
 

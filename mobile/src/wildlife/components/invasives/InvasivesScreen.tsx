@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -14,6 +13,7 @@ import { NavigationHeader } from "@/ui/Header";
 import { Screen } from "@/ui/Screen";
 
 import { useNearestArea } from "../../hooks/useNearestArea";
+import { openSpeciesReport } from "../../speciesRoutes";
 import { splitInvasives } from "../../splitInvasives";
 import { SpeciesGrid } from "../SpeciesGrid";
 import { AreaPicker } from "./AreaPicker";
@@ -36,7 +36,7 @@ export function InvasivesScreen(): ReactElement {
         <Button
           icon="camera-plus-outline"
           label={t("wildlife.invasives.report")}
-          onPress={() => router.push({ pathname: "/report/new", params: { type: "invasive" } })}
+          onPress={() => openSpeciesReport("invasive")}
         />
       }
     >
