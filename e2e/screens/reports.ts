@@ -1,3 +1,5 @@
+import { MINUTE_MS } from "@glannau/core/time/durations";
+
 import { createPhoto, createValues } from "../../mobile/tests/reports/factories";
 import { defineScreen } from "../support/defineScreen";
 import { createReportStorage, SAVED_CONTACT, takePhoto } from "../support/reports";
@@ -109,6 +111,22 @@ defineScreen("report-form-searching", {
   device: { position: null },
   prepare: (page, t) => page.getByText(t("reports.location.chooseOnMap")).scrollIntoViewIfNeeded(),
 });
+defineScreen("report-form-gps-timeout", {
+  path: "/report/new?localId=report-1",
+  device: { position: null },
+  storage: createReportStorage(DRAFT_REPORT),
+  prepare: async (page, t) => {
+    await page.clock.install({ time: await page.evaluate(() => Date.now()) });
+    await clickButton(page, t("reports.location.useGps"));
+    await page.clock.fastForward(3 * MINUTE_MS);
+    await scrollToText(page, t("reports.location.gpsStatuses.timedOut"));
+  },
+});
+defineScreen("report-form-low-accuracy", {
+  ...SEAL_FORM,
+  device: { position: { ...SEAL_FORM.device.position, accuracyM: 1400 } },
+  prepare: (page, t) => page.getByText(t("reports.location.chooseOnMap")).scrollIntoViewIfNeeded(),
+});
 defineScreen("report-form-archaeology", {
   ...SITE_FORM,
   prepare: (page, t) => clickButton(page, t("reports.form.submit")),
@@ -171,6 +189,15 @@ defineScreen("report-date-picker", {
 defineScreen("report-camera", {
   ...SEAL_FORM,
   prepare: (page, t) => clickButton(page, t("reports.photos.camera")),
+});
+defineScreen("report-camera-failed", {
+  ...SEAL_FORM,
+  prepare: async (page, t) => {
+    await clickButton(page, t("reports.photos.camera"));
+    // A trial click waits for the stand-in's load event, which would otherwise clear the error.
+    await page.getByRole("button", { name: t("reports.camera.takePhoto") }).click({ trial: true });
+    await page.getByRole("dialog").locator("img").dispatchEvent("error");
+  },
 });
 defineScreen("report-camera-denied", {
   ...SEAL_FORM,

@@ -1,5 +1,6 @@
 import { getLondonInstant } from "@glannau/core/time/londonTime";
 import { Camera } from "expo-camera";
+import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
   getPendingResultAsync,
@@ -7,6 +8,7 @@ import {
   launchImageLibraryAsync,
 } from "expo-image-picker";
 
+import { runInBackground } from "@/logging/logFailure";
 import type { PhotoService, SourcePhoto } from "@/services/photos";
 
 const JPEG_QUALITY = 0.8;
@@ -29,6 +31,11 @@ function toSourcePhotos({ assets }: ImagePickerResult): SourcePhoto[] {
   }));
 }
 
+/** The camera and the picker cache a full-size file with its EXIF data, which would outlive the report. */
+async function deleteCachedSource(uri: string): Promise<void> {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+}
+
 async function encodeJpeg(uri: string, maxEdgePx: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // A decoded 12-megapixel photo takes 48 MB, too much to leave to the garbage collector.
@@ -46,6 +53,7 @@ async function encodeJpeg(uri: string, maxEdgePx: number): Promise<string> {
     return result.uri;
   } finally {
     sharedObjects.forEach((sharedObject) => sharedObject.release());
+    runInBackground("delete a source photo", deleteCachedSource(uri));
   }
 }
 

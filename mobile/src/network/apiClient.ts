@@ -28,7 +28,10 @@ async function readJsonBody(response: Response): Promise<unknown> {
   return isJson ? response.json() : undefined;
 }
 
-/** Sends `request` and returns what `readBody` makes of a 2xx response. Every failure is an `ApiError`. */
+/**
+ * Sends `request` and returns the result of `readBody` for a 2xx response. Every failure is an
+ * `ApiError`. `readBody` must validate the body: on Android, expo/fetch resolves a truncated one.
+ */
 export async function sendRequest<Body>(
   request: ApiRequest,
   readBody: (response: Response) => Promise<Body>,
@@ -39,6 +42,7 @@ export async function sendRequest<Body>(
   const abortRequest = (): void => controller.abort();
   const timer = setTimeout(abortRequest, timeoutMs);
   signal?.addEventListener("abort", abortRequest);
+  if (signal?.aborted) abortRequest();
 
   try {
     const response = await fetch(`${apiBaseUrl}${path}`, { ...init, signal: controller.signal });

@@ -3,14 +3,9 @@ import { getServices } from "@/services/services";
 
 import type { Report } from "./report";
 
-function getDeliveryState({
-  status,
-  serverId,
-  attemptCount,
-}: Report): "unsent" | "attempted" | "sent" {
+function getDeliveryState({ status, hasUploadStarted }: Report): "unsent" | "attempted" | "sent" {
   if (status === "sent") return "sent";
-  // After a lost response the server may hold the report, although the phone has no serverId.
-  return serverId !== undefined || attemptCount > 0 ? "attempted" : "unsent";
+  return hasUploadStarted ? "attempted" : "unsent";
 }
 
 export function confirmDeletion(report: Report): Promise<boolean> {
@@ -23,14 +18,13 @@ export function confirmDeletion(report: Report): Promise<boolean> {
   });
 }
 
-/** Asks before closing the form on an edit of a submitted `report`, or on a draft that failed to save. */
-export function confirmDiscard(report: Report): Promise<boolean> {
-  const isDraft = report.status === "draft";
+/** Asks before the form closes and loses changes. `reason` selects the message. */
+export function confirmDiscard(
+  reason: "unsubmittedEdit" | "saveFailed" | "photosPending",
+): Promise<boolean> {
   return getServices().dialogs.requestConfirmation({
     title: i18n.t("reports.form.discardTitle"),
-    message: i18n.t(
-      isDraft ? "reports.form.discardUnsavedMessage" : "reports.form.discardEditMessage",
-    ),
+    message: i18n.t(`reports.form.discardMessages.${reason}`),
     confirmLabel: i18n.t("reports.form.discard"),
     cancelLabel: i18n.t("reports.form.keepEditing"),
     isDestructive: true,

@@ -45,6 +45,8 @@ export const reportSchema = reportValuesSchema.extend({
   revision: z.int(),
   /** The number of failed attempts since the user last submitted or retried. */
   attemptCount: z.int().default(0),
+  /** True once any revision has started to upload. The server may then hold it, even with no `serverId`. */
+  hasUploadStarted: z.boolean().optional(),
   /** Absent if no automatic retry is due. */
   nextAttemptAt: z.iso.datetime().optional(),
   editedAt: z.iso.datetime(),

@@ -3,6 +3,7 @@ export interface DatePickerProps {
   mode: "date" | "datetime";
   title: string;
   value: Date;
+  /** Android applies `minimumDate` and `maximumDate` to the date only, not to the time. */
   minimumDate: Date;
   maximumDate: Date;
   onConfirm: (value: Date) => void;

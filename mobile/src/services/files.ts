@@ -14,6 +14,7 @@ export interface FileService {
   readBase64(name: string): Promise<string>;
   /** Not atomic: write a new name, then switch a pointer to it. */
   writeFile(name: string, data: string | Uint8Array): Promise<void>;
+  /** Rejects if `name` exists. */
   moveFile(sourceUri: string, name: string): Promise<void>;
   /** Does nothing if the file does not exist. */
   deleteFile(name: string): Promise<void>;

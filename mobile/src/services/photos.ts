@@ -14,7 +14,7 @@ export interface PhotoService {
   getPendingPhotos(): Promise<SourcePhoto[]>;
   /**
    * Writes an upright JPEG without metadata to the cache, and returns its URI. A long edge above
-   * `maxEdgePx` is reduced to it; a smaller image keeps its size.
+   * `maxEdgePx` is reduced to it; a smaller image keeps its size. The cached source at `uri` is deleted.
    */
   encodeJpeg(uri: string, maxEdgePx: number): Promise<string>;
 }

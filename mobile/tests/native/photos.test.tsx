@@ -1,5 +1,6 @@
 import { render, screen } from "@testing-library/react-native";
 import { Camera, CameraView } from "expo-camera";
+import { File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
 import { createRef } from "react";
@@ -46,6 +47,19 @@ describe("encodeJpeg", () => {
     await nativePhotos.encodeJpeg("file:///cache/a.heic", 2048);
 
     expect(release).toHaveBeenCalledTimes(3);
+  });
+
+  it.each([
+    ["deletes a source in the cache", Paths.cache, false],
+    ["keeps a source outside the cache", Paths.document, true],
+  ])("%s", async (_description, directory, isExpectedToExist) => {
+    mockDecodedImage(800, 600);
+    const source = new File(directory, "source.heic");
+    source.write("HEIC");
+
+    await nativePhotos.encodeJpeg(source.uri, 2048);
+
+    expect(source.exists).toBe(isExpectedToExist);
   });
 });
 

@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { Keyboard, Modal } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { loadReports } from "@/reports/reportLifecycle";
 import { getReports } from "@/reports/reportStore";
@@ -29,7 +31,7 @@ async function openStoredReport(path, overrides, preferences = {}) {
   await renderApp(path, preferences);
 }
 
-async function placePin(point) {
+async function setMapPin(point) {
   await pressButton("Choose on the map");
   await act(async () => services.MapView.getProps().onPress(point));
   await pressButton("Use this spot");
@@ -37,7 +39,6 @@ async function placePin(point) {
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date("2027-07-10T12:00:00Z") });
-  jest.spyOn(console, "warn").mockImplementation(() => {});
   services = installTestServices();
   services.network.setConnected(false);
   await loadReports();
@@ -62,11 +63,40 @@ it.each([
 ])("keeps a pin at %j, shown as %s, when a fix arrives", async (point, expectedText) => {
   await openSealForm();
 
-  await placePin(point);
+  await setMapPin(point);
   await emitFix(CARDIFF);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(getReports()).toMatchObject([{ status: "draft", ...point }]);
+});
+
+it("asks for location access on Use my location, and takes the next fix", async () => {
+  await openSealForm();
+  await act(async () => services.location.setPermission({ access: "undetermined" }));
+
+  await pressButton("Use my location");
+  await emitFix(MARTINS_HAVEN);
+
+  expect(services.location.requestPermission).toHaveBeenCalledWith("whileUsing");
+  expect(getReports()).toMatchObject([{ status: "draft", ...MARTINS_HAVEN, accuracyM: 8 }]);
+});
+
+it("replaces a stored position on Use my location in the map picker", async () => {
+  await openStoredReport("/report/new?localId=a", { status: "draft" });
+
+  await pressButton("Change the location");
+  await pressButton("Use my location");
+  await emitFix(CARDIFF);
+
+  expect(getReports()).toMatchObject([CARDIFF]);
+});
+
+it("offers the map for a ±1400 m position", async () => {
+  await openStoredReport("/report/new?localId=a", { status: "draft", accuracyM: 1400 });
+
+  await setMapPin({ lat: 51.7365, lon: -5.296 });
+
+  expect(screen.getByText("SM 725 093 · Map pin")).toBeOnTheScreen();
 });
 
 it("keeps the position and time when the notes are edited later in Cardiff", async () => {
@@ -144,6 +174,47 @@ it("leaves no draft after only a GPS fix and a cancelled photo picker", async ()
   await pressButton("Close");
 
   expect(getReports()).toEqual([]);
+});
+
+it("asks before closing while a photo is being encoded, and keeps it if the user declines", async () => {
+  let finishEncoding;
+  services.photos.encodeJpeg.mockReturnValue(new Promise((resolve) => (finishEncoding = resolve)));
+  services.dialogs.requestConfirmation.mockResolvedValue(false);
+  await openSealForm();
+  await pressButton("Camera");
+  await pressButton("Take photo");
+
+  await pressButton("Close");
+  await act(async () => finishEncoding("file:///cache/encoded.jpg"));
+
+  expect(getReports().flatMap(({ photos }) => photos)).toHaveLength(1);
+});
+
+it.each([/^Grey seal/, /^I agree/])("dismisses the keyboard on a press of %s", async (label) => {
+  await openSealForm();
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+
+  await pressButton(label);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+it("gives a full-screen modal its own safe area provider", async () => {
+  await openSealForm();
+
+  await pressButton(/^Grey seal/);
+
+  expect(screen.UNSAFE_getByType(Modal).findAllByType(SafeAreaProvider)).toHaveLength(1);
+});
+
+it("clears the consent when a new position sends the report to another centre", async () => {
+  await openSealForm();
+  await emitFix({ ...MARTINS_HAVEN, accuracyM: 65 });
+  await pressButton(/^I agree/);
+
+  await emitFix(CARDIFF);
+
+  expect(screen.getByLabelText(/^I agree/)).not.toBeChecked();
 });
 
 it("keeps an edit of a Queued report open if the user declines to discard it", async () => {

@@ -31,7 +31,7 @@ describe("storage", () => {
       "observedAt":"2027-09-09T15:20:00.000Z","lat":51.73,"lon":-5.23,"accuracyM":8,"count":1,"condition":"exposed",
       "notes":"Llŷn","photos":[{"photoId":"p1","localUri":"report-photos/p1.jpg","remoteKey":"s/p1"}],
       "contactName":"Test Recorder","contactEmail":"recorder@example.org","consent":true,"status":"failed",
-      "error":"timeout","revision":2,"attemptCount":1,"nextAttemptAt":"2027-09-11T08:42:00.000Z",
+      "error":"timeout","revision":2,"attemptCount":1,"hasUploadStarted":true,"nextAttemptAt":"2027-09-11T08:42:00.000Z",
       "editedAt":"2027-09-09T15:25:00.000Z"}`;
     await AsyncStorage.setItem("report:a", `{"version":1,"data":${data}}`);
 

@@ -48,7 +48,6 @@ export function setUpReportStore() {
       now: new Date("2027-09-11T08:41:00Z"),
       doNotFake: ["queueMicrotask", "nextTick"],
     });
-    jest.spyOn(console, "warn").mockImplementation(() => {});
     context.server = createFakeServer();
     context.services = installTestServices({ fetch: context.server.fetch });
     await loadReports();

@@ -106,8 +106,11 @@ export const reports: WelshStrings<typeof english> = {
     saveChanges: "Cadw’r newidiadau",
     deleteDraft: "Dileu’r drafft",
     discardTitle: "Dileu eich newidiadau?",
-    discardEditMessage: "Bydd yr adroddiad yn aros fel y gwnaethoch ei gyflwyno ddiwethaf.",
-    discardUnsavedMessage: "Doedd dim modd cadw eich newidiadau diweddaraf ar y ffôn hwn.",
+    discardMessages: {
+      unsubmittedEdit: "Bydd yr adroddiad yn aros fel y gwnaethoch ei gyflwyno ddiwethaf.",
+      saveFailed: "Doedd dim modd cadw eich newidiadau diweddaraf ar y ffôn hwn.",
+      photosPending: "Mae eich lluniau newydd yn dal i gael eu paratoi, a chân nhw mo’u cadw.",
+    },
     discard: "Dileu’r newidiadau",
     keepEditing: "Parhau i olygu",
     optional: "dewisol",
@@ -153,7 +156,7 @@ export const reports: WelshStrings<typeof english> = {
       unavailable:
         "All Glannau ddim defnyddio eich lleoliad. Trowch y lleoliad ymlaen, neu defnyddiwch y map.",
     },
-    lowAccuracy: "Lleoliad bras yw hwn. Arhoswch am un gwell, neu nodwch y man ar y map.",
+    lowAccuracy: "Lleoliad bras yw hwn. Os na fydd yn gwella, nodwch y man ar y map.",
     farFromSite: "Mae’r man hwn {{distance}} o’r safle a ddewiswyd.",
     useSitePosition: "Defnyddio lleoliad y safle",
     pickerTitle: "Tapiwch y map",

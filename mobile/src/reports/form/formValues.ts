@@ -32,9 +32,9 @@ export function getSubjectChanges(type: ReportType, subject?: Subject): Partial<
   if (!isSpecies(subject))
     return { type: "archaeology", siteId: subject.id, isUnidentified: false };
 
-  const fittingType = isSpeciesOfType(subject, type) ? type : "wildlife";
+  const matchingType = isSpeciesOfType(subject, type) ? type : "wildlife";
   return {
-    type: subject.isInvasive ? "invasive" : fittingType,
+    type: subject.isInvasive ? "invasive" : matchingType,
     speciesId: subject.id,
     isUnidentified: false,
   };

@@ -14,6 +14,8 @@ import type { ReportFormState } from "./useReportForm";
 interface FormExitOptions {
   baseReport: Report;
   isNew: boolean;
+  /** True while picked or captured photos are not yet in `form.values`. */
+  hasPendingPhotos: boolean;
   form: ReportFormState;
   storage: FormStorage;
 }
@@ -23,26 +25,34 @@ interface FormExit {
   deleteDraft: () => void;
 }
 
-/** Returns the ways to leave the form without submitting. Neither loses a change without asking. */
-export function useFormExit({ baseReport, isNew, form, storage }: FormExitOptions): FormExit {
+/** Returns the actions that exit the form without submitting. Each confirms before it discards a change. */
+export function useFormExit({
+  baseReport,
+  isNew,
+  hasPendingPhotos,
+  form,
+  storage,
+}: FormExitOptions): FormExit {
   const { t } = useTranslation();
-  const isLeavingRef = useRef(false);
+  const isExitingRef = useRef(false);
 
   async function finishDraft(): Promise<boolean> {
+    if (hasPendingPhotos && !(await confirmDiscard("photosPending"))) return false;
+
     if (!form.isEdited) {
       // Opening the photo library saves even an untouched form.
       if (isNew) await storage.discardValues();
       return true;
     }
-    if (!(await storage.saveValues(form.values))) return confirmDiscard(baseReport);
+    if (!(await storage.saveValues(form.values))) return confirmDiscard("saveFailed");
 
     showToast(t("reports.form.draftSaved"));
     return true;
   }
 
   async function finishEdit(): Promise<boolean> {
-    const hasChanges = form.isEdited || baseReport.pendingEdit !== undefined;
-    if (hasChanges && !(await confirmDiscard(baseReport))) return false;
+    const hasChanges = form.isEdited || hasPendingPhotos || baseReport.pendingEdit !== undefined;
+    if (hasChanges && !(await confirmDiscard("unsubmittedEdit"))) return false;
 
     await storage.discardValues();
     return true;
@@ -52,23 +62,23 @@ export function useFormExit({ baseReport, isNew, form, storage }: FormExitOption
     return (await confirmDeletion(baseReport)) && storage.discardValues();
   }
 
-  /** Goes back, once, if `finish` resolves to true. */
-  async function leaveForm(finish: () => Promise<boolean>): Promise<void> {
-    if (isLeavingRef.current || storage.isFinished()) return;
+  /** Navigates back, once, if `finish` resolves to true. */
+  async function exitForm(finish: () => Promise<boolean>): Promise<void> {
+    if (isExitingRef.current || storage.isFinished()) return;
 
-    isLeavingRef.current = true;
+    isExitingRef.current = true;
     if (await finish()) navigateBack();
-    else isLeavingRef.current = false;
+    else isExitingRef.current = false;
   }
 
   function closeForm(): void {
     const finish = baseReport.status === "draft" ? finishDraft : finishEdit;
-    runUserAction("close the report form", leaveForm(finish));
+    runUserAction("close the report form", exitForm(finish));
   }
 
   useHardwareBack(useIsFocused(), closeForm);
   return {
     closeForm,
-    deleteDraft: () => runUserAction("delete a draft", leaveForm(finishDeletion)),
+    deleteDraft: () => runUserAction("delete a draft", exitForm(finishDeletion)),
   };
 }

@@ -12,11 +12,11 @@ import type { ReportFormState } from "./useReportForm";
 export interface PhotoAttachment {
   /** While true, nothing else may change the form's photos or submit it. */
   isBusy: boolean;
-  problem: "cameraDenied" | "libraryFailed" | "attachFailed" | undefined;
-  /** The capture time of the latest photo from the library. */
+  errorCode: "cameraDenied" | "libraryFailed" | "attachFailed" | undefined;
+  /** The EXIF capture time of the first photo in the latest selection. */
   takenAt: Date | undefined;
   /** Resolves to true if the camera may open. */
-  requestCamera: () => Promise<boolean>;
+  requestCameraAccess: () => Promise<boolean>;
   attachPhotos: (sources: SourcePhoto[]) => Promise<void>;
   pickFromLibrary: () => Promise<void>;
 }
@@ -26,12 +26,12 @@ export function usePhotoAttachment(
   storage: FormStorage,
 ): PhotoAttachment {
   const [isBusy, setIsBusy] = useState(false);
-  const [problem, setProblem] = useState<PhotoAttachment["problem"]>();
+  const [errorCode, setErrorCode] = useState<PhotoAttachment["errorCode"]>();
   const [takenAt, setTakenAt] = useState<Date>();
 
-  async function requestCamera(): Promise<boolean> {
+  async function requestCameraAccess(): Promise<boolean> {
     const isGranted = await getServices().photos.requestCameraAccess();
-    setProblem(isGranted ? undefined : "cameraDenied");
+    setErrorCode(isGranted ? undefined : "cameraDenied");
     return isGranted;
   }
 
@@ -42,7 +42,7 @@ export function usePhotoAttachment(
       changeValues({ photos: [...values.photos, ...photos] });
       setTakenAt(sources[0].takenAt);
     }
-    setProblem(hasFailure ? "attachFailed" : undefined);
+    setErrorCode(hasFailure ? "attachFailed" : undefined);
     setIsBusy(false);
   }
 
@@ -56,10 +56,10 @@ export function usePhotoAttachment(
       );
     } catch (error) {
       logFailure("pick photos", error);
-      setProblem("libraryFailed");
+      setErrorCode("libraryFailed");
       setIsBusy(false);
     }
   }
 
-  return { isBusy, problem, takenAt, requestCamera, attachPhotos, pickFromLibrary };
+  return { isBusy, errorCode, takenAt, requestCameraAccess, attachPhotos, pickFromLibrary };
 }

@@ -30,6 +30,7 @@ export function queueRevision(report: Report, values: ReportValues, now: Date): 
   return {
     ...createDraft(report.localId, values, now),
     serverId: report.serverId,
+    hasUploadStarted: report.hasUploadStarted,
     status: "queued",
     revision: report.revision + 1,
   };
@@ -37,7 +38,13 @@ export function queueRevision(report: Report, values: ReportValues, now: Date): 
 
 export function markUploading(report: Report): Report {
   if (report.status !== "queued" && report.status !== "failed") return report;
-  return { ...report, status: "uploading", error: undefined, nextAttemptAt: undefined };
+  return {
+    ...report,
+    status: "uploading",
+    hasUploadStarted: true,
+    error: undefined,
+    nextAttemptAt: undefined,
+  };
 }
 
 export function markPhotoStored(report: Report, photoId: string, remoteKey: string): Report {

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/ui/AppText";
 import { CardList } from "@/ui/Card";
@@ -15,6 +15,13 @@ import { FormSection, type SectionProps } from "./FormSection";
 export function ConsentSection({ ref, form }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const { values, errors, changeValues } = form;
+
+  function changeConsent(consent: boolean): void {
+    // The keyboard covers Submit, which is the next action.
+    Keyboard.dismiss();
+    changeValues({ consent });
+  }
+
   return (
     <FormSection title={t("reports.consent.title")}>
       <CardList>
@@ -25,7 +32,7 @@ export function ConsentSection({ ref, form }: SectionProps): ReactElement {
             label={t("reports.consent.agreement")}
             isChecked={values.consent}
             isInvalid={errors.consent !== undefined}
-            onChange={(consent) => changeValues({ consent })}
+            onChange={changeConsent}
           />
           <AppText variant="caption" color="textSecondary">
             {t("reports.consent.licence")}

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useContentItem } from "@/content/contentStore";
-import { Button } from "@/ui/Button";
 import { CardList } from "@/ui/Card";
 import { FieldError } from "@/ui/FieldError";
 
@@ -13,13 +12,14 @@ import { getReportPoint } from "../../report";
 import { ActionRow } from "../ActionRow";
 import { LocationMap, LocationText } from "../LocationSummary";
 import { LocationPicker } from "../pickers/LocationPicker";
+import { ChangeButton } from "./ChangeButton";
 import { FormSection, type SectionProps } from "./FormSection";
 import { LocationPrompt } from "./LocationPrompt";
 import { PositionWarning } from "./PositionWarning";
 import { TimeRow } from "./TimeRow";
 
 interface LocationSectionProps extends SectionProps {
-  /** Only a new report takes the phone's position unasked: a stored one may be reopened at home. */
+  /** Starts the GPS search automatically. False for a stored report, which may be reopened elsewhere. */
   isNew: boolean;
 }
 
@@ -54,13 +54,7 @@ export function LocationSection({ ref, form, isNew }: LocationSectionProps): Rea
             <LocationMap {...point} />
             <ActionRow
               action={
-                <Button
-                  isCompact
-                  variant="text"
-                  label={t("common.change")}
-                  accessibilityLabel={t("reports.location.change")}
-                  onPress={openMap}
-                />
+                <ChangeButton accessibilityLabel={t("reports.location.change")} onPress={openMap} />
               }
             >
               <LocationText {...point} accuracyM={values.accuracyM} />
@@ -82,6 +76,7 @@ export function LocationSection({ ref, form, isNew }: LocationSectionProps): Rea
           accuracyM={values.accuracyM}
           site={site}
           onUseSite={confirmPin}
+          onOpenMap={openMap}
         />
       )}
       {isMapOpen && (

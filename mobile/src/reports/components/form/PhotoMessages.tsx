@@ -14,10 +14,10 @@ import type { ReportFormState } from "../../hooks/useReportForm";
 /** A photo taken closer than this to the report's time needs no correction. */
 const MIN_TIME_DIFFERENCE_MS = 30 * MINUTE_MS;
 
-export function PhotoProblem({ problem }: Pick<PhotoAttachment, "problem">): ReactElement {
+export function PhotoError({ errorCode }: Pick<PhotoAttachment, "errorCode">): ReactElement {
   const { t } = useTranslation();
-  const message = problem && t(`reports.photos.${problem}`);
-  if (problem !== "cameraDenied") return <FieldError message={message} />;
+  const message = errorCode && t(`reports.photos.${errorCode}`);
+  if (errorCode !== "cameraDenied") return <FieldError message={message} />;
   return (
     <Banner
       tone="warning"

@@ -11,7 +11,7 @@ import type { ReportPhoto } from "../../report";
 import { PhotoTiles } from "../PhotoTiles";
 import { CameraModal } from "../pickers/CameraModal";
 import { FormSection, type SectionProps } from "./FormSection";
-import { PhotoProblem, PhotoTimeSuggestion } from "./PhotoMessages";
+import { PhotoError, PhotoTimeSuggestion } from "./PhotoMessages";
 import { PhotoSourceTile } from "./PhotoSourceTile";
 
 interface PhotosSectionProps extends SectionProps {
@@ -48,7 +48,10 @@ export function PhotosSection({ ref, form, attachment }: PhotosSectionProps): Re
               label={t("reports.photos.camera")}
               isDisabled={isBusy}
               onPress={() =>
-                runUserAction("open the camera", attachment.requestCamera().then(setIsCameraOpen))
+                runUserAction(
+                  "open the camera",
+                  attachment.requestCameraAccess().then(setIsCameraOpen),
+                )
               }
             />
             <PhotoSourceTile
@@ -65,7 +68,7 @@ export function PhotosSection({ ref, form, attachment }: PhotosSectionProps): Re
           {t("reports.photos.siteAdvice")}
         </AppText>
       )}
-      <PhotoProblem problem={attachment.problem} />
+      <PhotoError errorCode={attachment.errorCode} />
       {takenAt && photos.length > 0 && <PhotoTimeSuggestion form={form} takenAt={takenAt} />}
       {isCameraOpen && (
         <CameraModal onCapture={attachCapture} onClose={() => setIsCameraOpen(false)} />

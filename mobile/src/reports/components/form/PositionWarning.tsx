@@ -17,14 +17,16 @@ interface PositionWarningProps {
   accuracyM: number | undefined;
   site: LatLon | undefined;
   onUseSite: (site: LatLon) => void;
+  onOpenMap: () => void;
 }
 
-/** Questions a position that is valid but probably not the one that the user means. */
+/** Warns if `point` is over `MAX_SITE_DISTANCE_M` from `site`, or `accuracyM` exceeds `MAX_USEFUL_ACCURACY_M`. */
 export function PositionWarning({
   point,
   accuracyM = 0,
   site,
   onUseSite,
+  onOpenMap,
 }: PositionWarningProps): ReactElement | null {
   const { t } = useTranslation();
   const siteDistanceM = site ? getDistanceM(point, site) : 0;
@@ -40,6 +42,11 @@ export function PositionWarning({
   }
   if (accuracyM <= MAX_USEFUL_ACCURACY_M) return null;
   return (
-    <Banner tone="warning" icon="crosshairs-question" message={t("reports.location.lowAccuracy")} />
+    <Banner
+      tone="warning"
+      icon="crosshairs-question"
+      message={t("reports.location.lowAccuracy")}
+      action={{ label: t("reports.location.chooseOnMap"), onPress: onOpenMap }}
+    />
   );
 }

@@ -54,7 +54,13 @@ export function ReportForm({ baseReport, isNew }: ReportFormProps): ReactElement
 
   const form = useReportForm(baseReport, submitValues);
   const attachment = usePhotoAttachment(form, storage);
-  const { closeForm, deleteDraft } = useFormExit({ baseReport, isNew, form, storage });
+  const { closeForm, deleteDraft } = useFormExit({
+    baseReport,
+    isNew,
+    hasPendingPhotos: attachment.isBusy,
+    form,
+    storage,
+  });
   const { scrollRef, contentRef, registerSection, scrollToFirstError } = useErrorScroll();
   const isDraft = baseReport.status === "draft";
   const submitLabel = t(isDraft ? "reports.form.submit" : "reports.form.saveChanges");

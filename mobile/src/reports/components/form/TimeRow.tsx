@@ -5,10 +5,10 @@ import { Keyboard } from "react-native";
 
 import { getServices } from "@/services/services";
 import { AppText } from "@/ui/AppText";
-import { Button } from "@/ui/Button";
 
 import { useDateTimeFormat } from "../../hooks/useDateTimeFormat";
 import { ActionRow } from "../ActionRow";
+import { ChangeButton } from "./ChangeButton";
 
 interface TimeRowProps {
   observedAt: string;
@@ -31,10 +31,7 @@ export function TimeRow({ observedAt, onChange }: TimeRowProps): ReactElement {
     <>
       <ActionRow
         action={
-          <Button
-            isCompact
-            variant="text"
-            label={t("common.change")}
+          <ChangeButton
             accessibilityLabel={t("reports.location.changeTime")}
             onPress={openPicker}
           />

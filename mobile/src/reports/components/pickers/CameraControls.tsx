@@ -7,7 +7,7 @@ import { IconButton } from "@/ui/IconButton";
 import { createThemedStyles, radii } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 
-/** Fractions of the camera's maximum zoom. The top of the range is digital, and too blurred to use. */
+/** Values of `zoom`, which iOS scales exponentially and Android linearly. Above 0.6 the image is too blurred. */
 export const ZOOM_LEVELS = [0, 0.15, 0.3, 0.45, 0.6];
 
 interface CameraControlsProps {

@@ -3,7 +3,7 @@ import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafeAreaView } from "react-native-safe-area-context";
 
 import { useContent } from "@/content/contentStore";
 import { useLanguage } from "@/i18n/i18n";
@@ -45,7 +45,6 @@ export function SubjectPicker({
   onClose,
 }: SubjectPickerProps): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const [query, setQuery] = useState("");
   const subjects = useMatchingSubjects(type, query);
   const isSite = type === "archaeology";
@@ -80,13 +79,11 @@ export function SubjectPicker({
             message={t("reports.subject.noResultsMessage")}
           />
         }
+        ListFooterComponent={<SafeAreaView edges={["bottom"]} />}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{
-          paddingHorizontal: SCREEN_MARGIN / 2,
-          paddingBottom: insets.bottom,
-        }}
+        contentContainerStyle={styles.list}
       />
     </FullScreenModal>
   );
@@ -94,4 +91,5 @@ export function SubjectPicker({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  list: { paddingHorizontal: SCREEN_MARGIN / 2 },
 });
