@@ -22,7 +22,7 @@ export function findField(ground: Ground, version: VersionDesign): Field | undef
   if (
     isCoastal ||
     distanceM < version.openRadiusM * variation ||
-    z > version.maxFieldHeightM * (0.8 + 0.2 * variation)
+    z > version.maxFieldHeightM * (0.62 + 0.7 * getNoise(x / 110, y / 110))
   )
     return undefined;
 

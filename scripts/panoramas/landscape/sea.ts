@@ -9,6 +9,7 @@ const RIPPLE = parseColor("#CDEBE6");
 const TROUGH = parseColor("#0E6678");
 const GLITTER = parseColor("#FFF6DF");
 const FOAM = parseColor("#F8FCF8");
+const MAX_SURF_DISTANCE_M = 6000;
 
 function addRipples(color: Color, { x, y }: Vector, nearness: number, sunWeight: number): Color {
   const ripple = getNoise3d(x * 36, y * 36, nearness * 165);
@@ -27,7 +28,7 @@ function addSurf(color: Color, { x, y, shoreDistanceM, beachWeight, distanceM }:
   // Distant surf is drawn wider, or it would be thinner than a pixel.
   const scaleM = (7 + distanceM * 0.016) * (1 + 0.5 * beachWeight);
   const offshore = -shoreDistanceM / scaleM;
-  if (offshore > 9) return color;
+  if (offshore > 9 || distanceM > MAX_SURF_DISTANCE_M) return color;
 
   const shallowness = smoothStep(9, 0, offshore) ** 2;
   const waterColor = mixColors(

@@ -12,6 +12,8 @@ import {
 } from "../math";
 
 const SHADOW = parseColor("#1F4034");
+/** A longer chord of the unit sphere departs visibly from its arc. */
+const MAX_CHORD_LENGTH = 0.03;
 
 interface Stroke {
   start: Vector;
@@ -19,6 +21,15 @@ interface Stroke {
   startRadiusM: number;
   endRadiusM: number;
   color: Color;
+}
+
+function splitStroke(stroke: Stroke): Stroke[] {
+  const middle = addVectors(stroke.start, addVectors(stroke.end, stroke.start, -1), 0.5);
+  const middleRadiusM = (stroke.startRadiusM + stroke.endRadiusM) / 2;
+  return [
+    { ...stroke, end: middle, endRadiusM: middleRadiusM },
+    { ...stroke, start: middle, startRadiusM: middleRadiusM },
+  ];
 }
 
 /** Draws a tapered line with round ends. It is measured on the unit sphere, so it keeps its shape at the poles. */
@@ -29,6 +40,11 @@ export function drawStroke(canvas: Canvas, stroke: Stroke): void {
   const start = canvas.getDirectionTo(stroke.start);
   const span = addVectors(canvas.getDirectionTo(stroke.end), start, -1);
   const squaredLength = getDotProduct(span, span) + Number.EPSILON;
+  if (squaredLength > MAX_CHORD_LENGTH ** 2) {
+    for (const half of splitStroke(stroke)) drawStroke(canvas, half);
+    return;
+  }
+
   const startRadiusRad = stroke.startRadiusM / distanceM;
   const endRadiusRad = stroke.endRadiusM / canvas.getDistanceToM(stroke.end);
   const coneAxis = normalizeVector(addVectors(start, span, 0.5));

@@ -10,7 +10,7 @@ const WIRE_HEIGHTS_M = [0.25, 0.45, 0.65, 0.85];
 const MAX_WIRE_DISTANCE_M = 18;
 const POST = parseColor("#75644F");
 const POST_HIGHLIGHT = parseColor("#BBA683");
-const WIRE = parseColor("#D5DAD2");
+const WIRE = parseColor("#C3CAC2");
 
 /** Returns a post at each of `points`, with wires to the next. */
 export function createFence(canvas: Canvas, terrain: Terrain, points: Point[]): SceneObject[] {
@@ -26,7 +26,7 @@ export function createFence(canvas: Canvas, terrain: Terrain, points: Point[]): 
       drawLine(canvas, highlight, addHeight(highlight, POST_HEIGHT_M), 0.026, POST_HIGHLIGHT);
       if (post.distanceM > MAX_WIRE_DISTANCE_M) return;
       for (const heightM of WIRE_HEIGHTS_M) {
-        drawLine(canvas, addHeight(post, heightM), addHeight(nextPost, heightM), 0.0055, WIRE);
+        drawLine(canvas, addHeight(post, heightM), addHeight(nextPost, heightM), 0.004, WIRE);
       }
     },
   }));

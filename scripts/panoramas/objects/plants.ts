@@ -63,7 +63,7 @@ export const drawHedgeShrub = createShrub({
 });
 
 const shortGrass = createGrass(0.1, 5, createGradient("#4F7A45", "#84A254", "#C6CA76"));
-const ryegrass = createGrass(0.11, 5, createGradient("#478240", "#70A74F", "#A5CB6C"));
+const ryegrass = createGrass(0.11, 5, createGradient("#42733F", "#739F4C", "#B4CD6E"));
 const longGrass = createGrass(0.33, 7, createGradient("#2F5C40", "#6F964D", "#D3CF7E"));
 const dryGrass = createGrass(0.3, 12, createGradient("#6C7644", "#ADA764", "#E6D79C"));
 
@@ -110,6 +110,8 @@ export interface PlantLayer {
   spacingRatio: number;
   minDistanceM: number;
   maxDistanceM: number;
+  /** A plant is drawn over the grass that is up to this much nearer. */
+  overhangM: number;
   /** For each cover, the share of positions that are filled, and the equally likely plants. */
   mixes: Partial<Record<Cover, { density: number; plants: DrawPlant[] }>>;
 }
@@ -120,11 +122,12 @@ export const PLANT_LAYERS: PlantLayer[] = [
     spacingRatio: 0.013,
     minDistanceM: 1,
     maxDistanceM: 420,
+    overhangM: 0.25,
     mixes: {
       heather: { density: 0.85, plants: [ling, ling, ling, youngLing, bellHeather, bellHeather] },
       oldHeather: { density: 0.85, plants: [oldHeather] },
       gorse: { density: 0.8, plants: [gorse] },
-      oldGorse: { density: 0.7, plants: [oldGorse, oldGorse, oldHeather] },
+      oldGorse: { density: 0.7, plants: [oldGorse, oldGorse, oldGorse, oldHeather] },
     },
   },
   {
@@ -132,6 +135,7 @@ export const PLANT_LAYERS: PlantLayer[] = [
     spacingRatio: 0.028,
     minDistanceM: 0.3,
     maxDistanceM: 70,
+    overhangM: 0.25,
     mixes: {
       turf: { density: 0.07, plants: [dryGrass, drawPebble] },
       flowerTurf: { density: 0.4, plants: [tormentil, tormentil, dryGrass] },
@@ -144,6 +148,7 @@ export const PLANT_LAYERS: PlantLayer[] = [
     spacingRatio: 0.028,
     minDistanceM: 0,
     maxDistanceM: 45,
+    overhangM: 0,
     mixes: {
       path: { density: 0.14, plants: [drawPebble] },
       turf: { density: 0.62, plants: [shortGrass] },

@@ -32,8 +32,8 @@ export const SPRITE_SOURCES = {
   hare: createSpeciesSource("brown-hare", 0.8),
   flyingChough: createSource("flying-chough", 1.1),
   gannet: createSource("gannet", 2.2),
-  porpoises: createSource("porpoises", 34),
-  sailingBoat: createSource("sailing-boat", 34),
+  porpoises: createSource("porpoises", 58),
+  sailingBoat: createSource("sailing-boat", 42),
   sheep: createSource("sheep", 1.25, ".grazing { display: none }"),
   grazingSheep: createSource("sheep", 1.25, ".standing { display: none }"),
   greyPony: createSource(

@@ -7,7 +7,7 @@ import { getCliffFraction, getGround, type Ground, type Terrain } from "../terra
 import { drawHedgeShrub, PLANT_LAYERS, type PlantLayer } from "./plants";
 import type { DrawPlant, SceneObject } from "./sceneObject";
 
-type Spacing = Pick<PlantLayer, "spacingM" | "spacingRatio" | "minDistanceM" | "maxDistanceM">;
+type Spacing = Omit<PlantLayer, "mixes">;
 type SelectPlant = (ground: Ground, getRandom: GetRandom) => DrawPlant | undefined;
 
 const HEDGE_SPACING: Spacing = {
@@ -15,6 +15,7 @@ const HEDGE_SPACING: Spacing = {
   spacingRatio: 0.005,
   minDistanceM: 30,
   maxDistanceM: 800,
+  overhangM: 0,
 };
 const HEDGE_HALF_WIDTH_M = 1;
 const MAX_PLANT_HEIGHT_M = 1.2;
@@ -47,7 +48,7 @@ function scatterPlants(
       if (drawPlant === undefined || !canvas.isVisible(addHeight(ground, MAX_PLANT_HEIGHT_M)))
         continue;
       objects.push({
-        distanceM: ground.distanceM,
+        distanceM: ground.distanceM - spacing.overhangM,
         draw: () => drawPlant({ canvas, ground, sunDirection: terrain.sunDirection, getRandom }),
       });
     }

@@ -14,7 +14,10 @@ const FARMLAND = {
 function getOvergrownCover(ground: Ground): Cover {
   if (ground.distanceM > 120 && ground.shoreDistanceM < 90 * getPatchNoise(ground, 3))
     return "turf";
-  return getPatchNoise(ground, 2) > 0.58 ? "oldGorse" : "oldHeather";
+  if (ground.distanceM > 50 && getPatchNoise(ground, 1) < 0.33) return "turf";
+  return getPatchNoise(ground, 2) > (ground.distanceM < 30 ? 0.58 : 0.5)
+    ? "oldGorse"
+    : "oldHeather";
 }
 
 function getMosaicCover(ground: Ground): Cover {
@@ -45,6 +48,8 @@ export const mynyddMawr: SceneDesign = {
     { name: "cottage", bearingDeg: 84, distanceM: 720 },
     { name: "crag", bearingDeg: 44, distanceM: 190 },
     { name: "crag", bearingDeg: 55, distanceM: 170, isMirrored: true, scale: 0.6 },
+    { name: "crag", bearingDeg: 78, distanceM: 130, scale: 0.7 },
+    { name: "crag", bearingDeg: 118, distanceM: 160, isMirrored: true, scale: 0.8 },
     { name: "boulder", bearingDeg: 228, distanceM: 6.5 },
     { name: "boulder", bearingDeg: 305, distanceM: 6, isMirrored: true },
     { name: "boulder", bearingDeg: 128, distanceM: 8 },

@@ -1,8 +1,11 @@
 import { getPatchNoise } from "../landscape/cover";
+import { getDistance, toPoint } from "../math";
 import type { Ground } from "../terrain/terrain";
 import { createFlock } from "./createFlock";
 import { type Cover, MIXED_FIELD_COLORS, type SceneDesign } from "./sceneDesign";
 
+const CHOUGH_TURF_CENTER = toPoint({ bearingDeg: 90, distanceM: 4.2 });
+const CHOUGH_TURF_RADIUS_M = 1.5;
 const HEATH_MIN_HEIGHT_M = 60;
 const FARMLAND = {
   openRadiusM: 170,
@@ -18,8 +21,10 @@ function getGrazedCover(ground: Ground): Cover {
 }
 
 function getRestoredCover(ground: Ground): Cover {
+  if (getDistance(ground, CHOUGH_TURF_CENTER) < CHOUGH_TURF_RADIUS_M) return "flowerTurf";
   if (ground.z < HEATH_MIN_HEIGHT_M || getPatchNoise(ground, 4) < 0.39) return "flowerTurf";
-  return getPatchNoise(ground, 5) > 0.55 ? "gorse" : "heather";
+  const isGorse = getPatchNoise(ground, 5) > 0.6 || getPatchNoise(ground, 2) > 0.6;
+  return isGorse ? "gorse" : "heather";
 }
 
 export const porthNeigwl: SceneDesign = {

@@ -78,13 +78,11 @@ export function createShoreDistanceGrid(viewpoint: LatLon): PolarGrid {
   const segments = rings
     .map((ring) => ring.map((coordinate) => projectPosition(toLatLon(coordinate), viewpoint)))
     .flatMap((points) =>
-      points
-        .slice(1)
-        .map((end, index) => ({
-          start: points[index],
-          end,
-          distanceM: getSegmentDistanceM(ORIGIN, points[index], end),
-        })),
+      points.slice(1).map((end, index) => ({
+        start: points[index],
+        end,
+        distanceM: getSegmentDistanceM(ORIGIN, points[index], end),
+      })),
     )
     .filter(({ distanceM }) => distanceM < MAX_DISTANCE_M)
     .sort((first, second) => first.distanceM - second.distanceM);

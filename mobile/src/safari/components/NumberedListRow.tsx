@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
 
 import { ListRow } from "@/ui/ListRow";
-import { NumberBadge } from "@/wildlife/components/NumberBadge";
+import { NumberBadge } from "@/ui/NumberBadge";
 import { useIsLargeText } from "@/ui/useLayout";
 
 interface NumberedListRowProps extends ComponentProps<typeof ListRow> {

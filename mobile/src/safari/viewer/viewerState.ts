@@ -1,6 +1,6 @@
 import type { ViewerEvent, ViewingAngle } from "./messages";
 
-const INITIAL_PITCH_DEG = -13;
+const INITIAL_PITCH_DEG = -20;
 const INITIAL_FIELD_OF_VIEW_DEG = 54;
 /** A page that keeps losing its process or its WebGL context would otherwise restart for ever. */
 const MAX_RESTART_COUNT = 2;

@@ -33,7 +33,11 @@ export function VersionToggle({ version, onVersionChange }: VersionToggleProps):
             option === version && styles.selected,
           ]}
         >
-          <AppText variant="bodyStrong" color={option === version ? "onPrimary" : "primary"}>
+          <AppText
+            variant="bodyStrong"
+            maxFontSizeMultiplier={1.6}
+            color={option === version ? "onPrimary" : "primary"}
+          >
             {t(`safari.scene.versions.${option}`)}
           </AppText>
         </Touchable>
