@@ -9,6 +9,7 @@ const MAX_TEXT_SCALE = 2;
 /** Display sizes scale less than body text, as in Dynamic Type, so that one word still fits a line. */
 const MAX_DISPLAY_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.2,
+  compactTitle: 1.2,
   figure: 1.3,
   heading: 1.6,
 };

@@ -19,6 +19,7 @@ interface DetailScreenProps {
   picture: ReactNode;
   children: ReactNode;
   footer?: ReactNode;
+  onBack?: () => void;
 }
 
 /** A pushed screen with a full-width picture, and its content on a rounded sheet below. */
@@ -27,6 +28,7 @@ export function DetailScreen({
   picture,
   children,
   footer,
+  onBack = navigateBack,
 }: DetailScreenProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -36,13 +38,13 @@ export function DetailScreen({
     <>
       <PictureScrollView
         collapseOffset={HEADER_COLLAPSE_OFFSET}
-        collapsedHeader={<NavigationHeader title={title} />}
+        collapsedHeader={<NavigationHeader title={title} onBack={onBack} />}
         overlay={
           <IconButton
             variant="floating"
             icon="chevron-left"
             label={t("common.back")}
-            onPress={navigateBack}
+            onPress={onBack}
             style={styles.backButton}
           />
         }

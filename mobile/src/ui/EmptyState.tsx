@@ -37,7 +37,7 @@ export function LoadingState({ message }: { message: string }): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={message} size="large" color={colors.primary} />
+      <ActivityIndicator accessibilityLabel={message} size="large" color={colors.primary} />
       <AppText color="textSecondary" style={styles.text}>
         {message}
       </AppText>

@@ -1,4 +1,5 @@
 import type { ErrorBoundaryProps } from "expo-router";
+import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
@@ -14,6 +15,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+      <StatusBar style="auto" />
       <EmptyState
         icon="lifebuoy"
         title={t("common.crash.title")}

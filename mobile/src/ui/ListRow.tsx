@@ -12,7 +12,7 @@ interface RowContentProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  /** A picture or badge in place of `icon`. Both give way to the text at large text sizes. */
+  /** A picture or badge in place of `icon`. Both are omitted at large text sizes. */
   leading?: ReactNode;
 }
 
@@ -77,7 +77,8 @@ export function SwitchRow({
     <View style={styles.row}>
       <RowContent {...content} />
       <Switch
-        aria-label={content.title}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={content.title}
         value={isOn}
         disabled={isDisabled}
         onValueChange={onChange}

@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
+import { View } from "react-native";
 import Markdown, {
   MarkdownIt,
   type RenderFunction,
@@ -25,7 +26,28 @@ const renderHeading: RenderFunction = (node, children, _parents, styles) => (
   </AppText>
 );
 
+const renderListItem: RenderFunction = (node, children, [list], styles) => {
+  const isOrdered = list.type === "ordered_list";
+  const marker = isOrdered ? `${Number(list.attributes.start ?? 1) + node.index}.` : "•";
+  return (
+    <View key={node.key} style={styles.listRow}>
+      <AppText aria-hidden={!isOrdered} variant="bodyStrong" color="primary">
+        {marker}
+      </AppText>
+      <View style={styles.listContent}>{children}</View>
+    </View>
+  );
+};
+
+const renderTextGroup: RenderFunction = (node, children, [parent]) => {
+  const Container = parent.type.startsWith("heading") ? Fragment : AppText;
+  return <Container key={node.key}>{children}</Container>;
+};
+
+// The library's own rules set no maximum text scale, and draw a bullet as a middle dot on iOS.
 const rules: RenderRules = {
+  textgroup: renderTextGroup,
+  list_item: renderListItem,
   heading1: renderHeading,
   heading2: renderHeading,
   heading3: renderHeading,
@@ -56,8 +78,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   strong: { fontFamily: fonts.semiBold, fontWeight: "normal" },
   em: { fontFamily: fonts.italic, fontStyle: "normal" },
   link: { color: colors.primary, fontFamily: fonts.semiBold },
-  list_item: { marginBottom: 8 },
-  bullet_list_icon: { marginLeft: 2, color: colors.primary, fontFamily: fonts.bold },
+  listRow: { flexDirection: "row", gap: 10, marginBottom: 8, marginLeft: 2 },
+  listContent: { flex: 1 },
   blockquote: {
     marginLeft: 0,
     paddingTop: 10,

@@ -35,6 +35,8 @@ export function PictureScrollView({
       </View>
       <ScrollView
         tabIndex={0}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
         scrollEventThrottle={32}
         onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)}
       >
@@ -46,6 +48,7 @@ export function PictureScrollView({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1 },
   topBar: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: "box-none" },
   opaque: { backgroundColor: colors.background, pointerEvents: "auto" },
 }));

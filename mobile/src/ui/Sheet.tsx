@@ -8,15 +8,17 @@ import {
 import { useIsFocused } from "expo-router";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "./AppText";
+import { registerModalSheet, SheetUnderlay } from "./SheetHost";
 import { createThemedStyles, radii, SCREEN_MARGIN } from "./theme";
+import { useAnnouncement } from "./useAnnouncement";
 import { useHardwareBack } from "./useHardwareBack";
 
 interface SheetProps {
-  /** Called once the user has dismissed the sheet. The parent then unmounts it. */
+  /** Called when the user closes the sheet. The parent then unmounts it. */
   onClose: () => void;
   children: ReactNode;
   title?: string;
@@ -60,8 +62,16 @@ function PresentedSheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
-  useEffect(() => modalRef.current?.present(), []);
-  useHardwareBack(true, () => modalRef.current?.dismiss());
+  useEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    // Without a dismissal, a sheet unmounted before its opening animation stays in the portal.
+    return () => modal?.dismiss();
+  }, []);
+  useEffect(() => (hasBackdrop ? registerModalSheet() : undefined), [hasBackdrop]);
+  useAnnouncement(title);
+  useHardwareBack(true, onClose);
 
   function handleDismiss(): void {
     // The library also calls onDismiss after an unmount, which is not the user closing the sheet.
@@ -76,13 +86,17 @@ function PresentedSheet({
       accessibilityLabel={null}
       stackBehavior="push"
       maxDynamicContentSize={height * maxHeightFraction}
+      containerComponent={hasBackdrop ? undefined : SheetUnderlay}
       backdropComponent={hasBackdrop ? SheetBackdrop : undefined}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>
-        <View style={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
+        >
           {title ? (
             <AppText role="heading" variant="heading">
               {title}

@@ -1,4 +1,4 @@
-import { openURL } from "expo-linking";
+import { canOpenURL, openURL } from "expo-linking";
 import { type Href, router } from "expo-router";
 
 import { runUserAction } from "./toast";
@@ -11,8 +11,18 @@ export function isAllowedLink(url: string): boolean {
   return EXTERNAL_LINK_PATTERN.test(url) || IN_APP_LINK_PATTERN.test(url);
 }
 
+async function openExternalLink(url: string): Promise<void> {
+  try {
+    await openURL(url);
+  } catch (error) {
+    // iOS also rejects when the user cancels its call prompt.
+    const isCancelledCall = url.startsWith("tel:") && (await canOpenURL(url));
+    if (!isCancelledCall) throw error;
+  }
+}
+
 /** Opens `url` if `isAllowedLink` accepts it, and otherwise does nothing. */
 export function openLink(url: string): void {
   if (IN_APP_LINK_PATTERN.test(url)) router.push(url as Href);
-  else if (EXTERNAL_LINK_PATTERN.test(url)) runUserAction("open a link", openURL(url));
+  else if (EXTERNAL_LINK_PATTERN.test(url)) runUserAction("open a link", openExternalLink(url));
 }

@@ -17,6 +17,8 @@ export const fonts = {
 
 export const typography = {
   title: { fontFamily: fonts.serif, fontSize: 34, lineHeight: 40 },
+  /** For a long title: "darganfyddiadau" fits a 320 pt screen. */
+  compactTitle: { fontFamily: fonts.serif, fontSize: 27, lineHeight: 33 },
   heading: { fontFamily: fonts.serif, fontSize: 21, lineHeight: 26 },
   name: { fontFamily: fonts.serif, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },

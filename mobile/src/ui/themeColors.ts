@@ -71,5 +71,6 @@ export const darkTheme: Theme = {
     defence: "#FF8F85",
     porpoiseCaution: "#F590C8",
   },
-  shadow: "0 4px 14px rgba(0, 0, 0, 0.45)",
+  // A blur alone is invisible on the dark sea, so a 1 pt ring outlines the view.
+  shadow: "0 0 0 1px #2E5059, 0 4px 14px rgba(0, 0, 0, 0.45)",
 };

@@ -9,7 +9,7 @@ import frauncesItalic from "../../assets/fonts/Fraunces-Italic.ttf";
 import frauncesSemiBold from "../../assets/fonts/Fraunces-SemiBold.ttf";
 import { fonts } from "./theme";
 
-/** Returns true once the bundled fonts have loaded, or have failed and the system font stands in. */
+/** Returns true once the bundled fonts have loaded, or have failed and fall back to the system font. */
 export function useAppFonts(): boolean {
   const [isLoaded, error] = useFonts({
     ...MaterialCommunityIcons.font,

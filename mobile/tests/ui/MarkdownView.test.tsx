@@ -47,3 +47,15 @@ it("loads no image", () => {
 
   expect(screen.UNSAFE_queryByType(Image)).toBeNull();
 });
+
+it.each([
+  ["- Seals", "•"],
+  ["3. Seals\n4. Gulls", "4."],
+])("limits the scale of the marker in %j", (markdown, marker) => {
+  render(<MarkdownView markdown={markdown} />);
+
+  expect(screen.getByText(marker, { includeHiddenElements: true })).toHaveProp(
+    "maxFontSizeMultiplier",
+    2,
+  );
+});

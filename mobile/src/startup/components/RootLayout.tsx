@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -6,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { Onboarding } from "@/onboarding/components/Onboarding";
 import { usePreferences } from "@/preferences/preferencesStore";
+import { SheetHost } from "@/ui/SheetHost";
 import { createThemedStyles } from "@/ui/theme";
 import { ToastHost } from "@/ui/toast";
 
@@ -22,9 +22,7 @@ export function RootLayout(): ReactElement | null {
     <GestureHandlerRootView testID="app-root" style={styles.root}>
       <StatusBar style="auto" />
       <KeyboardProvider>
-        <BottomSheetModalProvider>
-          {hasCompletedOnboarding ? <RootStack /> : <Onboarding />}
-        </BottomSheetModalProvider>
+        <SheetHost>{hasCompletedOnboarding ? <RootStack /> : <Onboarding />}</SheetHost>
       </KeyboardProvider>
       <ToastHost />
     </GestureHandlerRootView>
