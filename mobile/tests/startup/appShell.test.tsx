@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
+import { getContent, setContent } from "@/content/contentStore";
 import { getPreferences } from "@/preferences/preferencesStore";
 import { loadReports } from "@/reports/reportLifecycle";
 import { writeStoredValue } from "@/storage/storedValue";
@@ -8,6 +10,7 @@ import { writeStoredValue } from "@/storage/storedValue";
 import { createReport } from "../reports/factories";
 import { renderApp } from "../support/renderApp";
 import { installTestServices } from "../support/services";
+import { createZone, PUPPING_SEASON } from "../zones/factories";
 
 let services;
 
@@ -43,6 +46,30 @@ describe("first run", () => {
 
     expect(await services.location.getPermission()).toMatchObject({ access: expectedAccess });
   });
+
+  it.each([
+    ["While using", 1],
+    ["Not now", 0],
+  ])("after %s, has made %i notification permission requests", async (choice, expectedCount) => {
+    await pressButton(choice);
+
+    expect(services.notifications.requestPermission).toHaveBeenCalledTimes(expectedCount);
+  });
+});
+
+it.each([
+  ["2027-09-11T12:00:00Z", "Map, 1 zone near you"],
+  ["2027-12-01T12:00:00Z", "Map, Plan round the zones"],
+])("counts only zones in season on Home at %s", async (now, expectedLabel) => {
+  jest.useFakeTimers({ now: new Date(now) });
+  await renderApp("/");
+
+  await act(async () => {
+    setContent({ ...getContent(), zones: [createZone(PUPPING_SEASON)] });
+    services.location.emitFix({ lat: 51.99, lon: -4.995 });
+  });
+
+  expect(screen.getByRole("button", { name: expectedLabel })).toBeOnTheScreen();
 });
 
 describe("contact details", () => {
@@ -103,6 +130,15 @@ describe("clear data", () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
+  it("leads through the first run to Home", async () => {
+    await pressButton("Clear data");
+
+    await pressButton("English");
+    await pressButton("Not now");
+
+    expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
+  });
+
   it("removes nothing when cancelled", async () => {
     services.dialogs.requestConfirmation.mockResolvedValue(false);
 
@@ -112,6 +148,23 @@ describe("clear data", () => {
       expect.arrayContaining([draftKey, "preferences"]),
     );
   });
+});
+
+it("returns to Home from the screen that a link started the app on", async () => {
+  await renderApp("/codes/paddling");
+
+  await act(async () => router.back());
+
+  expect(screen).toHavePathname("/");
+});
+
+it("opens the link that started the app after the first run", async () => {
+  await renderApp("/who-to-call", { hasCompletedOnboarding: false });
+
+  await pressButton("English");
+  await pressButton("Not now");
+
+  expect(screen.getByRole("button", { name: "Call 999" })).toBeOnTheScreen();
 });
 
 it("shows the not-found screen for an unknown route", async () => {

@@ -16,7 +16,7 @@ import { SCREEN_MARGIN } from "@/ui/theme";
 import { lightTheme } from "@/ui/themeColors";
 import { useToday } from "@/ui/useNow";
 
-const MAX_PLACE_DISTANCE_M = 10_000;
+const MAX_LOCALITY_DISTANCE_M = 10_000;
 
 export function HomeHeader({ position }: { position: LatLon | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function HomeHeader({ position }: { position: LatLon | undefined }): Reac
   const { localities } = useContent();
   const date = formatWeekdayDate(useToday(), "long", useLanguage());
   const locality = position && findNearestLocality(localities, position);
-  const isNearLocality = locality && getDistanceM(position, locality) <= MAX_PLACE_DISTANCE_M;
+  const isNearLocality = locality && getDistanceM(position, locality) <= MAX_LOCALITY_DISTANCE_M;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + 10 }]}>

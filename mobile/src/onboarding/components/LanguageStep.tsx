@@ -1,13 +1,13 @@
 import { type Language, LANGUAGES } from "@glannau/core/content/localizedText";
-import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CoastPicture } from "@/content/components/CoastPicture";
 import { AppText } from "@/ui/AppText";
 import { Button } from "@/ui/Button";
+import { PictureScrollView } from "@/ui/PictureScrollView";
 import { createThemedStyles, radii } from "@/ui/theme";
 import { lightTheme } from "@/ui/themeColors";
 
@@ -21,13 +21,12 @@ export function LanguageStep({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const titleOffset = useWindowDimensions().height * TITLE_OFFSET_FRACTION;
   const prompt = LANGUAGES.map((lng) => t("onboarding.chooseLanguage", { lng })).join(" · ");
 
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.content}>
-      <StatusBar style="dark" />
-      <View style={[styles.picture, { paddingTop: insets.top + height * TITLE_OFFSET_FRACTION }]}>
+    <PictureScrollView collapseOffset={titleOffset}>
+      <View style={[styles.picture, { paddingTop: insets.top + titleOffset }]}>
         <CoastPicture position={{ left: "42%", top: "0%" }} />
         <AppText role="heading" variant="title" allowFontScaling={false} style={styles.appName}>
           {t("common.appName")}
@@ -58,12 +57,11 @@ export function LanguageStep({
           />
         ))}
       </View>
-    </ScrollView>
+    </PictureScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { flexGrow: 1 },
   picture: { flexGrow: 1, minHeight: 220, paddingHorizontal: 24 },
   appName: { color: lightTheme.colors.text, fontSize: 50, lineHeight: 60 },
   panel: {

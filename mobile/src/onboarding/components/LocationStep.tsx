@@ -1,15 +1,12 @@
-import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
 
 import { ContentImage } from "@/content/components/ContentImage";
 import { AppText } from "@/ui/AppText";
 import { Button } from "@/ui/Button";
-import { IconButton } from "@/ui/IconButton";
+import { DetailScreen } from "@/ui/DetailScreen";
 import { ListRow } from "@/ui/ListRow";
-import { createThemedStyles, radii } from "@/ui/theme";
 import { useHardwareBack } from "@/ui/useHardwareBack";
 
 import type { LocationChoice } from "../completeOnboarding";
@@ -29,27 +26,20 @@ interface LocationStepProps {
 
 export function LocationStep({ pendingChoice, onChoose, onBack }: LocationStepProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   useHardwareBack(true, onBack);
 
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.content}>
-      <StatusBar style="dark" />
-      <ContentImage illustrationId="grey-seal" style={styles.picture} />
-      <IconButton
-        variant="floating"
-        icon="chevron-left"
-        label={t("common.back")}
-        onPress={onBack}
-        style={[styles.backButton, { top: insets.top + 6 }]}
-      />
-      <View style={[styles.panel, { paddingBottom: insets.bottom + 4 }]}>
-        <AppText role="heading" variant="title" style={styles.title}>
+    <DetailScreen
+      title={t("onboarding.title")}
+      picture={<ContentImage illustrationId="grey-seal" style={styles.picture} />}
+      onBack={onBack}
+    >
+      <View style={styles.content}>
+        <AppText role="heading" variant="compactTitle">
           {t("onboarding.title")}
         </AppText>
         <AppText>{t("onboarding.introduction")}</AppText>
-        <View style={styles.points}>
+        <View style={styles.rows}>
           <ListRow
             icon="bell-ring-outline"
             title={t("onboarding.alerts.title")}
@@ -77,22 +67,12 @@ export function LocationStep({ pendingChoice, onChoose, onBack }: LocationStepPr
           />
         ))}
       </View>
-    </ScrollView>
+    </DetailScreen>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  content: { flexGrow: 1 },
+const styles = StyleSheet.create({
   picture: { flexGrow: 1, minHeight: 200 },
-  backButton: { position: "absolute", left: 12 },
-  panel: {
-    gap: 8,
-    marginTop: -radii.sheet,
-    padding: 24,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.background,
-  },
-  title: { fontSize: 27, lineHeight: 33 },
-  points: { marginHorizontal: -16 },
-}));
+  content: { gap: 8, marginBottom: -16 },
+  rows: { marginHorizontal: -16 },
+});
