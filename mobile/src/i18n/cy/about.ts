@@ -7,7 +7,7 @@ export const about: WelshStrings<typeof english> = {
   body: `Mae Glannau’n eich helpu i gynllunio diwrnod ar arfordir Cymru, a mwynhau ei fywyd gwyllt heb darfu arno.
 
 ## Cyn i chi ddibynnu arno
-- Bras yw ffiniau’r parthau a’r llwybrau cerdded. Arwyddion, siartiau a staff lleol sy’n dod gyntaf.
+- Dangosol yw ffiniau’r parthau a’r llwybrau cerdded. Arwyddion, siartiau a staff lleol sy’n dod gyntaf.
 - Nid yw’r mapiau nac amseroedd y llanw ar gyfer mordwyo.
 - Gall rhybuddion fod yn hwyr, a gall hysbysiadau cynefin gymryd oriau i gyrraedd.
 - Lluniau a wnaed ar gyfrifiadur yw’r darluniau, nid ffotograffau.
