@@ -73,7 +73,8 @@ const privacyManifests = {
 };
 
 const plugins: ExpoConfig["plugins"] = [
-  "expo-router",
+  // The sitemap is a developer screen that a link could otherwise open in a release build.
+  ["expo-router", { sitemap: false }],
   "expo-background-task",
   "expo-font",
   "expo-image",

@@ -31,6 +31,10 @@ it("refuses an unknown variant", () => {
   expect(createConfig).toThrow('received "prod"');
 });
 
+it("omits the router's sitemap screen", () => {
+  expect(createConfig().plugins).toContainEqual(["expo-router", { sitemap: false }]);
+});
+
 describe("the introspected production config", () => {
   let ios;
   let android;
