@@ -10,7 +10,7 @@ import { isInSeason } from "@glannau/core/time/season";
 import { sortByName } from "@/search/sortByName";
 import { compareZoneAreas } from "@/zones/zoneGeometry";
 
-/** A 100 m strip of shore is narrower than a fingertip at every zoom. */
+/** A zone 100 m wide is narrower than a touch target at every zoom. */
 const TAP_TOLERANCE_PT = 10;
 
 /** Returns `zones` with those in season on `date` first. The order is otherwise kept. */

@@ -1,4 +1,5 @@
 import { isPointInBounds } from "@glannau/core/geo/bounds";
+import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Polygon } from "react-native-maps";
 
@@ -6,6 +7,7 @@ import { getContent, setContent } from "@/content/contentStore";
 import { setLatestFix } from "@/location/locationStore";
 import { resetMapLayers, setLayerVisibility } from "@/map/mapLayersStore";
 import { NativeMapView } from "@/native/NativeMapView";
+import { showOnMap } from "@/ui/showOnMap";
 import { resetPlanningDate, setPlanningDate } from "@/zones/planningDate";
 
 import { renderApp } from "../support/renderApp";
@@ -19,6 +21,8 @@ jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({
 const BUNDLED_CONTENT = getContent();
 const MARLOES = { lat: 51.7305, lon: -5.1955 };
 const LLANDUDNO = { lat: 53.32, lon: -3.83 };
+const CARDIGAN_BAY = { lat: 52.6, lon: -4.9 };
+const MARLOES_SEAL_BEACH = { lat: 51.7305, lon: -5.2454 };
 const LONDON = { lat: 51.5, lon: -0.12 };
 
 let services;
@@ -47,6 +51,20 @@ function emitFix(point) {
   });
 }
 
+/** Runs `action`, then waits for the animation frame in which a sheet mounts. */
+async function runAndAwaitSheet(action) {
+  await act(async () => action());
+  await act(() => jest.advanceTimersByTimeAsync(50));
+}
+
+function tapMap(point) {
+  return runAndAwaitSheet(() => services.MapView.getProps().onPress(point));
+}
+
+function pressButton(name) {
+  return runAndAwaitSheet(() => fireEvent.press(screen.getByLabelText(name)));
+}
+
 it("acceptance check 4: draws the zones and says that alerts are off when location is denied", async () => {
   services.location.setPermission({ access: "denied" });
   await renderApp("/map");
@@ -54,6 +72,61 @@ it("acceptance check 4: draws the zones and says that alerts are off when locati
   expect(await screen.findByText(/alerts are off/i)).toBeOnTheScreen();
   expect(findPolygon("marloes-seals")).toMatchObject({ fillColor: "#7A4BB047" });
   expect(getVisiblePoints()).toEqual([MARLOES, LLANDUDNO]);
+});
+
+describe("a tap", () => {
+  beforeEach(() => renderApp("/map"));
+
+  it("opens Zone Detail inside one zone", async () => {
+    await tapMap(CARDIGAN_BAY);
+
+    expect(screen).toHaveSearchParams({ zoneId: "aberporth-bay" });
+    expect(screen.getByText("Check firing times")).toBeOnTheScreen();
+  });
+
+  it("opens the zone that the user chooses where several overlap", async () => {
+    await tapMap(MARLOES_SEAL_BEACH);
+
+    await pressButton(/^Skomer Marine Conservation Zone/);
+
+    expect(screen).toHaveSearchParams({ zoneId: "skomer-mcz" });
+    expect(screen.queryByText("More than one zone here")).toBeNull();
+  });
+
+  it("closes Zone Detail outside every zone", async () => {
+    await tapMap(CARDIGAN_BAY);
+
+    await tapMap(LONDON);
+
+    expect(screen.queryByText("Check firing times")).toBeNull();
+  });
+});
+
+describe("a link from a pushed screen", () => {
+  async function pushScreenAndShowOnMap(target) {
+    await runAndAwaitSheet(() => router.push("/privacy"));
+    await runAndAwaitSheet(() => showOnMap(target));
+  }
+
+  it("replaces the selected zone with a pin", async () => {
+    await renderApp("/map?zoneId=aberporth-bay");
+
+    await pushScreenAndShowOnMap(LLANDUDNO);
+
+    expect(screen.queryByText("Check firing times")).toBeNull();
+    expect(screen.getByLabelText("The place you chose")).toBeOnTheScreen();
+    expect(getVisiblePoints()).toEqual([LLANDUDNO]);
+  });
+
+  it("reopens a zone that the user has closed", async () => {
+    await renderApp("/map");
+    await pushScreenAndShowOnMap({ zoneId: "aberporth-bay" });
+    await pressButton("Close");
+
+    await pushScreenAndShowOnMap({ zoneId: "aberporth-bay" });
+
+    expect(screen.getByText("Check firing times")).toBeOnTheScreen();
+  });
 });
 
 describe("the camera", () => {
@@ -129,6 +202,23 @@ describe("the planning date", () => {
 
     expect(screen.getByLabelText(/^Today, 11 Sep/)).toBeOnTheScreen();
   });
+});
+
+it("marks only the zones that are in season", async () => {
+  const zones = BUNDLED_CONTENT.zones.filter(({ id }) =>
+    ["marloes-seals", "south-stack"].includes(id),
+  );
+  setContent({ ...BUNDLED_CONTENT, zones, routes: [], sites: [] });
+
+  await renderApp("/map");
+
+  expect(services.MapView.getProps().markers).toMatchObject([{ id: "zone-marloes-seals" }]);
+});
+
+it("labels a zone's outline as indicative", async () => {
+  await renderApp("/zones/marloes-seals");
+
+  expect(screen.getByText("Indicative boundary. Not for navigation.")).toBeOnTheScreen();
 });
 
 it("draws a linked zone although its type is hidden", async () => {

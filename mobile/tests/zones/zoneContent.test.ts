@@ -1,7 +1,8 @@
+import { getPolygonIndex } from "@glannau/core/geo/polygonIndex";
+
 import { getContent } from "@/content/contentStore";
 import { zones as englishStrings } from "@/i18n/en/zones";
 import { getZoneGeometry } from "@/zones/zoneGeometry";
-import { getZoneIndex } from "@/zones/zoneIndex";
 
 import { createZone } from "./factories";
 
@@ -23,7 +24,9 @@ it("gives every bundled zone a name and a rule in both languages", () => {
 
 it("places every zone's marker in the zone or on its outline", () => {
   const misplacedZones = zones.filter((zone) => {
-    const matches = getZoneIndex().findNearest(getZoneGeometry(zone).anchor, { maxDistanceM: 1 });
+    const matches = getPolygonIndex(zones).findNearest(getZoneGeometry(zone).anchor, {
+      maxDistanceM: 1,
+    });
     return !matches.some(({ item }) => item === zone);
   });
 

@@ -39,7 +39,7 @@ export function CodeScreen({ codeId }: { codeId: string }): ReactElement {
         />
       }
     >
-      <ContentText role="heading" variant="title" item={code} field="title" style={styles.title} />
+      <ContentText role="heading" variant="compactTitle" item={code} field="title" />
       <ContentText color="textSecondary" item={code} field="summary" style={styles.summary} />
       <KeyFigures figures={code.keyFigures} />
       {tips.length > 0 && (
@@ -56,8 +56,6 @@ export function CodeScreen({ codeId }: { codeId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: "100%", aspectRatio: 4 / 3, maxHeight: 360 },
-  // Smaller than a species' name, so that "darganfyddiadau" fits a 320 pt screen.
-  title: { fontSize: 27, lineHeight: 33 },
+  picture: { aspectRatio: 4 / 3 },
   summary: { marginTop: -10 },
 });

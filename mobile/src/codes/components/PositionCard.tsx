@@ -29,7 +29,8 @@ export function PositionCard(): ReactElement {
       />
     );
   }
-  if (fix === undefined)
+  if (fix === undefined) {
     return <Banner icon="crosshairs-question" message={t("codes.call.position.waiting")} />;
+  }
   return <FixCard fix={fix} />;
 }

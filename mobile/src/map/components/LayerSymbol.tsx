@@ -33,8 +33,9 @@ function MarkerDisc({ icon, size, style }: MarkerDiscProps): ReactElement {
 
 /** The legend's copy of the markers of `layer`. */
 export function LayerSymbol({ layer }: { layer: MarkerLayer }): ReactElement {
-  if (layer !== "geology")
+  if (layer !== "geology") {
     return <MarkerDisc icon={LAYER_ICONS[layer]} size={LEGEND_SYMBOL_SIZE} />;
+  }
   return (
     <View style={styles.pair}>
       <MarkerDisc icon="geology" size={PAIRED_DISC_SIZE} />

@@ -1,5 +1,4 @@
 import type { Zone } from "@glannau/core/content/zone";
-import { useBottomSheet } from "@gorhom/bottom-sheet";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -12,19 +11,6 @@ import { useAnnouncement } from "@/ui/useAnnouncement";
 import { ZoneDetail } from "@/zones/components/ZoneDetail";
 
 import { useZoneSheetHeightFraction } from "../hooks/useMapPadding";
-
-function CloseButton(): ReactElement {
-  const { t } = useTranslation();
-  const { close } = useBottomSheet();
-  return (
-    <IconButton
-      icon="close"
-      label={t("common.close")}
-      onPress={() => close()}
-      style={styles.closeButton}
-    />
-  );
-}
 
 interface ZoneSheetProps {
   /** Undefined if a link names a zone that is not in the guide. */
@@ -44,7 +30,17 @@ export function ZoneSheet({ zone, onClose }: ZoneSheetProps): ReactElement {
   return (
     <Sheet hasBackdrop={false} maxHeightFraction={heightFraction} onClose={onClose}>
       {zone ? (
-        <ZoneDetail zone={zone} headerAction={<CloseButton />} />
+        <ZoneDetail
+          zone={zone}
+          headerAction={
+            <IconButton
+              icon="close"
+              label={t("common.close")}
+              onPress={onClose}
+              style={styles.closeButton}
+            />
+          }
+        />
       ) : (
         <EmptyState
           icon="map-marker-question-outline"

@@ -6,7 +6,8 @@ import { useIsLargeText } from "@/ui/useLayout";
 
 const TOP_CONTROLS_HEIGHT = 66;
 const SIDE_PADDING = 20;
-const ZONE_SHEET_HEIGHT_FRACTION = 0.6;
+/** Shows a typical zone down to its code button in an 844 pt window. */
+const ZONE_SHEET_HEIGHT_FRACTION = 0.64;
 const LARGE_TEXT_ZONE_SHEET_HEIGHT_FRACTION = 0.8;
 
 /** Returns the fraction of the window's height that a zone's sheet covers. */

@@ -1,19 +1,20 @@
 import { getBoundsAround, WALES_BOUNDS } from "@glannau/core/geo/bounds";
 import { isWithinCoastLimit } from "@glannau/core/geo/coast";
 import type { Bounds, LatLon } from "@glannau/core/geo/geometry";
+import { getPolygonIndex } from "@glannau/core/geo/polygonIndex";
 import { type RefObject, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { CoastMapHandle } from "@/basemap/hooks/useMapCamera";
+import { getContent } from "@/content/contentStore";
 import { ensureLocationAccess } from "@/location/ensureLocationAccess";
 import { getLatestFix } from "@/location/locationStore";
 import { showToast } from "@/ui/toast";
-import { getZoneIndex } from "@/zones/zoneIndex";
 
 /** Extended south, so that the south coast is above the map's buttons on a small screen. */
 export const WHOLE_COAST_BOUNDS: Bounds = { ...WALES_BOUNDS, south: 50.9 };
 
-/** About an hour's paddling. */
+/** About one hour at 3 knots. */
 const USER_VIEW_RADIUS_M = 5000;
 
 export interface UserCentering {
@@ -25,11 +26,12 @@ export interface UserCentering {
   centerOnUser: () => Promise<void>;
 }
 
-/** Returns the bounds round `position`, or undefined if it is neither near the Welsh coast nor in a zone. */
+/** Returns the bounds around `position`, or undefined if it is neither near the Welsh coast nor in a zone. */
 function getUserBounds(position: LatLon | undefined): Bounds | undefined {
   if (position === undefined) return undefined;
   const isNearCoast =
-    isWithinCoastLimit(position) || getZoneIndex().findContaining(position).length > 0;
+    isWithinCoastLimit(position) ||
+    getPolygonIndex(getContent().zones).findContaining(position).length > 0;
   return isNearCoast ? getBoundsAround(position, USER_VIEW_RADIUS_M) : undefined;
 }
 
@@ -46,8 +48,9 @@ export function useUserCentering(mapRef: RefObject<CoastMapHandle | null>): User
   function handleFix(fix: LatLon): void {
     if (pendingReasonRef.current === null) return;
     const bounds = getUserBounds(fix);
-    if (!bounds && pendingReasonRef.current === "request")
+    if (!bounds && pendingReasonRef.current === "request") {
       showToast(t("map.locate.farAway"), "info");
+    }
     mapRef.current?.fitBounds(bounds ?? WHOLE_COAST_BOUNDS);
     cancelCentering();
   }

@@ -45,7 +45,7 @@ export function ZoneHeader({ zone, date, trailing }: ZoneHeaderProps): ReactElem
         {trailing}
       </View>
       <TagList>
-        {/* An alert opens this view, and must not meet only the "Out of season" of another day. */}
+        {/* An alert opens this view, so the planning date must not hide the state on `today`. */}
         {!isActive && isInSeason(zone, today) && (
           <Tag icon="alert-circle-outline" tone="warning" label={t("zones.season.activeToday")} />
         )}

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,6 +8,7 @@ import { NavigationHeader } from "@/ui/Header";
 import { IconButton } from "@/ui/IconButton";
 import { NotFoundScreen } from "@/ui/NotFoundScreen";
 import { ScrollScreen } from "@/ui/Screen";
+import { showOnMap } from "@/ui/showOnMap";
 import { useTheme } from "@/ui/theme";
 
 import { usePlanningDate } from "../planningDate";
@@ -25,19 +25,19 @@ export function ZoneScreen({ zoneId }: { zoneId: string }): ReactElement {
   const zone = useContentItem("zones", zoneId);
   if (zone === undefined) return <NotFoundScreen />;
 
-  const showOnMap = (): void => router.dismissTo({ pathname: "/map", params: { zoneId } });
+  const showZoneOnMap = (): void => showOnMap({ zoneId });
   return (
     <ScrollScreen
       header={
         <NavigationHeader
           title={t("zones.title")}
           trailing={
-            <IconButton icon="map-outline" label={t("zones.showOnMap")} onPress={showOnMap} />
+            <IconButton icon="map-outline" label={t("zones.showOnMap")} onPress={showZoneOnMap} />
           }
         />
       }
     >
-      <PressableCard label={t("zones.outline")} onPress={showOnMap}>
+      <PressableCard label={t("zones.outline")} onPress={showZoneOnMap}>
         <StaticMap
           bounds={getZoneGeometry(zone).bounds}
           height={MAP_HEIGHT}
