@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { openApp } from "../support/app";
+import { openApp, updateDevice } from "../support/app";
 import { test } from "../support/test";
 
 const OFFLINE_DEVICE = { isOnline: false, position: null };
@@ -31,4 +31,25 @@ test("the basemap follows a change to the dark theme", async ({ page }) => {
   await expect
     .poll(() => getTileColors(page))
     .toEqual(expect.arrayContaining(["#27352F", "#0A1D24"]));
+});
+
+test("a map that was moved while hidden shows the move on return", async ({ page }) => {
+  const trip = { startedAtMs: Date.parse("2027-09-11T07:29:00Z") };
+  await openApp(page, { path: "/map", device: OFFLINE_DEVICE, storage: { trip: { trip } } });
+  await page.getByRole("button", { name: "Back to your trip" }).click();
+  await page.getByText("GPS signal lost").waitFor();
+
+  // The first fix centres the Map tab, which the trip screen now covers.
+  await updateDevice(page, { position: { lat: 51.7305, lon: -5.1955, accuracyM: 8 } });
+  await page.getByText("No zone here").waitFor();
+  await page.goBack();
+
+  // On the whole coast, this position is in the left quarter of the screen.
+  const userMarker = page.getByRole("button", { name: "Your position" });
+  await expect
+    .poll(async () => {
+      const { x, width } = await userMarker.boundingBox();
+      return x + width / 2;
+    })
+    .toBeCloseTo(page.viewportSize().width / 2, -2);
 });

@@ -1,8 +1,8 @@
 import "leaflet/dist/leaflet.css";
 
 import type { Bounds } from "@glannau/core/geo/geometry";
-import { type LatLngBounds, latLngBounds } from "leaflet";
-import { type ReactElement, useEffect, useImperativeHandle } from "react";
+import { type LatLngBounds, latLngBounds, type Map as LeafletMap } from "leaflet";
+import { type ReactElement, useEffect, useImperativeHandle, useRef } from "react";
 import { MapContainer, useMapEvents } from "react-leaflet";
 
 import type { MapViewProps } from "@/services/mapView";
@@ -14,17 +14,29 @@ function toLeafletBounds({ west, south, east, north }: Bounds): LatLngBounds {
   return latLngBounds([south, west], [north, east]);
 }
 
+/** A map under another screen has no size, and Leaflet throws if it is moved. */
+function isMapHidden(map: LeafletMap): boolean {
+  const { clientWidth, clientHeight } = map.getContainer();
+  return clientWidth === 0 || clientHeight === 0;
+}
+
 type CameraBindingProps = Pick<
   MapViewProps,
-  "ref" | "height" | "onPress" | "onPan" | "onBoundsChange"
+  "ref" | "initialBounds" | "onPress" | "onPan" | "onBoundsChange"
 >;
 
-function CameraBinding({ ref, height, onPress, onPan, onBoundsChange }: CameraBindingProps): null {
+function CameraBinding({
+  ref,
+  initialBounds,
+  onPress,
+  onPan,
+  onBoundsChange,
+}: CameraBindingProps): null {
   const map = useMapEvents({
     click: ({ latlng }) => onPress?.({ lat: latlng.lat, lon: latlng.lng }),
     dragstart: () => onPan?.(),
     moveend() {
-      if (map.getSize().x === 0) return;
+      if (isMapHidden(map)) return;
       const bounds = map.getBounds();
       onBoundsChange({
         west: bounds.getWest(),
@@ -35,10 +47,23 @@ function CameraBinding({ ref, height, onPress, onPan, onBoundsChange }: CameraBi
     },
   });
 
-  useEffect(() => void map.invalidateSize(), [map, height]);
+  const pendingBoundsRef = useRef(isMapHidden(map) ? initialBounds : null);
+  useEffect(() => {
+    const observer = new ResizeObserver(() => {
+      if (isMapHidden(map)) return;
+      map.invalidateSize();
+      if (pendingBoundsRef.current === null) return;
+      map.fitBounds(toLeafletBounds(pendingBoundsRef.current), { animate: false });
+      pendingBoundsRef.current = null;
+    });
+    observer.observe(map.getContainer());
+    return () => observer.disconnect();
+  }, [map]);
 
   useImperativeHandle(ref, () => ({
     showBounds(bounds, durationMs) {
+      pendingBoundsRef.current = isMapHidden(map) ? bounds : null;
+      if (pendingBoundsRef.current) return;
       map.invalidateSize({ pan: false });
       map.flyToBounds(toLeafletBounds(bounds), {
         animate: durationMs > 0,
@@ -62,6 +87,7 @@ export function StandInMapView({ ref, ...props }: MapViewProps): ReactElement {
         minZoom={props.minZoom}
         maxZoom={props.maxZoom}
         zoomSnap={0}
+        trackResize={false}
         zoomControl={false}
         attributionControl={false}
         fadeAnimation={false}

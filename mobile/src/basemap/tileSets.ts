@@ -59,7 +59,7 @@ async function prepareTileSet(name: TileSetName): Promise<void> {
   }
 }
 
-/** Prepares `firstName` and then the other tile set, so that a theme change at dusk blanks no map. */
+/** Prepares `firstName` and then the other tile set, so that a change of theme needs no unpacking. */
 export async function prepareTileSets(firstName: TileSetName): Promise<void> {
   await prepareTileSet(firstName);
   if (tileSets[firstName].status === "ready")

@@ -13,6 +13,9 @@ import { toBounds, toRegion } from "./map/regions";
 /** Google Maps throws if its padding leaves no room for the camera. */
 const MAX_INSET_FRACTION = 0.8;
 
+/** On iOS, react-native-maps counts zoom in tiles of 512 pt instead of 256 pt. */
+const ZOOM_LEVEL_OFFSET = Platform.OS === "ios" ? -1 : 0;
+
 /** The map stays north-up and flat, because the bundled tiles carry their own labels. */
 const FIXED_PROPS = {
   rotateEnabled: false,
@@ -32,29 +35,33 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
 
   const mapRef = useRef<MapView>(null);
   const [initialRegion] = useState(() => toRegion(props.initialBounds, regionHeightFraction));
-  // The native view drops camera commands until it is ready; the latest one waits here.
+  const isReadyRef = useRef(false);
+  // Kept until the camera comes to rest, because a view that is not ready drops camera commands.
+  // Android detaches the view under another screen, and reports it ready again on return.
   const pendingBoundsRef = useRef<Bounds | null>(props.initialBounds);
 
   function showBounds(bounds: Bounds, durationMs: number): void {
-    if (pendingBoundsRef.current) pendingBoundsRef.current = bounds;
-    else mapRef.current?.animateToRegion(toRegion(bounds, regionHeightFraction), durationMs);
+    pendingBoundsRef.current = bounds;
+    if (!isReadyRef.current) return;
+    mapRef.current?.animateToRegion(toRegion(bounds, regionHeightFraction), durationMs);
   }
   useImperativeHandle(ref, () => ({ showBounds }));
 
   function handleMapReady(): void {
-    const pendingBounds = pendingBoundsRef.current;
-    pendingBoundsRef.current = null;
-    if (pendingBounds) showBounds(pendingBounds, 0);
+    isReadyRef.current = true;
+    if (pendingBoundsRef.current) showBounds(pendingBoundsRef.current, 0);
   }
 
   function handleRegionChange(region: Region): void {
-    if (!pendingBoundsRef.current) props.onBoundsChange(toBounds(region, regionHeightFraction));
+    if (!isReadyRef.current) return;
+    pendingBoundsRef.current = null;
+    props.onBoundsChange(toBounds(region, regionHeightFraction));
   }
 
   function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
-    // A marker's press event bubbles up to the map.
-    if (action !== "marker-press")
-      props.onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
+    // On iOS, a marker and each polygon under the tap also send a press event, which bubbles up.
+    if (action !== "press") return;
+    props.onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
   }
 
   return (
@@ -70,8 +77,8 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
       mapType={isAndroid && props.base === "bundled" ? "none" : "standard"}
       userInterfaceStyle={props.colorScheme}
       initialRegion={initialRegion}
-      minZoomLevel={props.minZoom}
-      maxZoomLevel={props.maxZoom}
+      minZoomLevel={props.minZoom + ZOOM_LEVEL_OFFSET}
+      maxZoomLevel={props.maxZoom + ZOOM_LEVEL_OFFSET}
       onMapReady={handleMapReady}
       onRegionChangeComplete={handleRegionChange}
       onPress={handlePress}
@@ -86,7 +93,8 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
         <LineShape key={line.id} {...line} />
       ))}
       {props.markers.map((marker) => (
-        <MapImageMarker key={marker.id} {...marker} />
+        // Android reads `zIndex` only when it creates a marker.
+        <MapImageMarker key={`${marker.id}:${marker.zIndex}`} {...marker} />
       ))}
     </MapView>
   );

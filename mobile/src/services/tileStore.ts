@@ -6,8 +6,9 @@ export const MAX_TILE_ZOOM = 13;
 export interface TileStore {
   /** Returns the value for the map view's `tileDirectory`. */
   getDirectory(tileSet: string): string;
-  /** Returns true if `markComplete` has been called with `version` since the last `clear`. */
+  /** Returns true if `tileSet` is marked complete for `version`, and the OS has evicted none of it. */
   isComplete(tileSet: string, version: string): boolean;
+  /** Empties `tileSet`. Call it before the first `writeTile`. */
   clear(tileSet: string): void;
   /** `tilePath` is `z/x/y`. */
   writeTile(tileSet: string, tilePath: string, png: Uint8Array): void;

@@ -151,6 +151,15 @@ describe("markers", () => {
     );
   });
 
+  it("creates a marker again when its zIndex changes", () => {
+    const props = renderMap({ markers: [MARKER] });
+    const { instance } = screen.UNSAFE_getByType(Marker);
+
+    screen.rerender(<NativeMapView {...props} markers={[{ ...MARKER, zIndex: 2 }]} />);
+
+    expect(screen.UNSAFE_getByType(Marker).instance).not.toBe(instance);
+  });
+
   it("reports a tap on a marker by its id", () => {
     const { onMarkerPress } = renderMap({ markers: [MARKER] });
 
@@ -166,15 +175,15 @@ describe("taps", () => {
   it("reports the tapped point", () => {
     const { onPress } = renderMap();
 
-    emitMapEvent("press", { coordinate });
+    emitMapEvent("press", { coordinate, action: "press" });
 
     expect(onPress).toHaveBeenCalledWith({ lat: 51.7, lon: -5.3 });
   });
 
-  it("ignores a press that bubbled up from a marker", () => {
+  it.each(["marker-press", "polygon-press"])("ignores a bubbled %s", (action) => {
     const { onPress } = renderMap();
 
-    emitMapEvent("press", { coordinate, action: "marker-press" });
+    emitMapEvent("press", { coordinate, action });
 
     expect(onPress).not.toHaveBeenCalled();
   });
@@ -188,6 +197,35 @@ describe("camera", () => {
     emitMapEvent("mapReady");
 
     expect(animateToRegion.mock.calls).toEqual([[expect.objectContaining({ longitude: -4.1 }), 0]]);
+  });
+
+  it("repeats a move made while Android had detached the view", () => {
+    const { ref } = renderMap();
+    act(() => ref.current.showBounds({ ...BOUNDS, west: -4.2, east: -4 }, 350));
+
+    emitMapEvent("mapReady");
+
+    expect(animateToRegion.mock.lastCall).toEqual([
+      expect.objectContaining({ longitude: -4.1 }),
+      0,
+    ]);
+  });
+
+  it("does not repeat a completed move when Android attaches the view again", () => {
+    renderMap();
+    emitMapEvent("regionChangeComplete", { region: REGION });
+
+    emitMapEvent("mapReady");
+
+    expect(animateToRegion).toHaveBeenCalledTimes(1);
+  });
+
+  it("lowers the zoom limits by 1 on iOS, which counts zoom in 512 pt tiles", () => {
+    renderMap({ minZoom: 6, maxZoom: 14 });
+
+    expect([getProps(MapView).minZoomLevel, getProps(MapView).maxZoomLevel]).toEqual(
+      Platform.select({ ios: [5, 13], android: [6, 14] }),
+    );
   });
 
   it("cuts the padded strip out of a requested region on Android only", () => {

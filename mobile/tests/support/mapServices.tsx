@@ -21,7 +21,7 @@ export function createTestMapServices() {
     hasPlatformMap: true,
     MapView: Object.assign(MapView, { showBounds, getProps: () => MapView.mock.lastCall[0] }),
     tileStore: {
-      getDirectory: (tileSet) => `file:///documents/basemap/${tileSet}`,
+      getDirectory: (tileSet) => `file:///cache/basemap/${tileSet}`,
       isComplete: jest.fn(() => true),
       clear: jest.fn(),
       writeTile: jest.fn(),

@@ -9,7 +9,7 @@ import { toLatLng } from "./regions";
 
 // Both shapes are memoised, so that a GPS fix sends no vertices to the native view.
 
-/** Has no `onPress`: iOS would fire it for every overlapping polygon, and inside holes. */
+/** Has no `onPress`, because iOS fires it for every overlapping polygon, and inside holes. */
 export const PolygonShape = memo(function PolygonShape({
   polygon,
   fillColor,
