@@ -33,7 +33,13 @@ it("stays on the water", () => {
 it.each([
   [
     "2027-09-11",
-    ["inside marloes-seals", "inside skomer-mcz", "ahead skomer-seals", "inside skomer-seals"],
+    [
+      "inside marloes-seals",
+      "inside skomer-mcz",
+      "ahead skomer-seals",
+      "inside skomer-seals",
+      "ahead marloes-seals",
+    ],
   ],
   ["2027-06-12", ["inside skomer-mcz", "ahead skomer-wick", "inside skomer-wick"]],
 ])("meets the zones that are in season on %s", (date, expectedAlerts) => {

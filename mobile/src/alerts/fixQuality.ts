@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@glannau/core/time/durations";
 
 import type { Fix } from "@/services/location";
 
-const MAX_FIX_ACCURACY_M = 100;
+export const MAX_FIX_ACCURACY_M = 100;
 /** Android delivers background fixes through jobs, which can run minutes late. */
 const MAX_FIX_AGE_MS = 5 * MINUTE_MS;
 

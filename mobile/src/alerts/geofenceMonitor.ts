@@ -2,14 +2,20 @@ import { MINUTE_MS } from "@glannau/core/time/durations";
 import { z } from "zod";
 
 import { getLatestFix, getLocationPermission } from "@/location/locationStore";
-import type { Fix } from "@/services/location";
+import type { Fix, GeofenceEvent } from "@/services/location";
 import { getServices } from "@/services/services";
 import { createPersistentStore } from "@/storage/persistentStore";
 import { createSerialQueue } from "@/storage/serialQueue";
 
 import { getAlertContext } from "./alertContext";
 import { isFixRecent } from "./fixQuality";
-import { chooseOrigin, isPlanOutdated, planGeofences } from "./geofencePlan";
+import {
+  chooseOrigin,
+  doesEventNeedFix,
+  isEnterEventReplayed,
+  isPlanOutdated,
+  planGeofences,
+} from "./geofencePlan";
 import { decideProximityUpdates } from "./proximity";
 import { fixSchema } from "./visitStore";
 
@@ -55,12 +61,20 @@ async function applyPlan({ isForced }: { isForced: boolean }): Promise<void> {
   await store.update({ regions });
 }
 
+async function resetLastMovement(): Promise<void> {
+  if (store.state.lastMovementFix) await store.update({ lastMovementFix: null });
+}
+
 async function updateProximity(fix: Fix): Promise<void> {
   const { proximityStartedAtMs, lastMovementFix } = store.state;
   // A fix cached before the geofence event does not show where the event happened.
   if (proximityStartedAtMs === null || fix.timestampMs < proximityStartedAtMs) return;
 
-  const decision = decideProximityUpdates(lastMovementFix, fix, getAlertContext());
+  const decision = decideProximityUpdates(
+    { startedAtMs: proximityStartedAtMs, lastMovementFix },
+    fix,
+    getAlertContext(),
+  );
   if (decision.shouldStop) {
     // From here on only a geofence wakes the app, so the plan must fit this position.
     await applyPlan({ isForced: false });
@@ -86,10 +100,19 @@ export function syncGeofences(): Promise<void> {
 /** Registers even an unchanged plan, because the OS drops geofences without telling the app. */
 export function restoreGeofences(): Promise<void> {
   return enqueueTask(async () => {
-    await applyPlan({ isForced: true });
-    // Someone who has just opened the app may be about to set off.
-    if (store.state.lastMovementFix) await store.update({ lastMovementFix: null });
+    // A user who has just opened the app may be about to move, so the replayed events must count.
+    await Promise.all([resetLastMovement(), applyPlan({ isForced: true })]);
   });
+}
+
+/**
+ * Returns true if `event` should start background fixes. Each process start replays an enter event,
+ * which would otherwise run the GPS day and night for a stationary user who lives near a zone.
+ */
+export function shouldHandleEvent(event: GeofenceEvent): boolean {
+  const { regions, proximityStartedAtMs, lastMovementFix } = store.state;
+  const haveUpdatesStopped = proximityStartedAtMs === null && lastMovementFix !== null;
+  return doesEventNeedFix(event) && !(haveUpdatesStopped && isEnterEventReplayed(event, regions));
 }
 
 /** Starts the background fixes that follow a geofence event, which itself carries no position. */
@@ -109,7 +132,9 @@ export function startProximityTracking(): Promise<void> {
 export function updateMonitoring(fix: Fix): Promise<void> {
   return enqueueTask(async () => {
     if (!canMonitor() || !isFixRecent(fix, new Date())) return;
-    if (isPlanOutdated(store.state.regions, fix)) await applyPlan({ isForced: false });
+    if (isPlanOutdated(store.state.regions, fix)) {
+      await Promise.all([resetLastMovement(), applyPlan({ isForced: false })]);
+    }
     await updateProximity(fix);
   });
 }

@@ -57,7 +57,7 @@ function findRefreshRegion(regions: readonly GeofenceRegion[]): GeofenceRegion |
   return regions.find(({ id }) => id === REFRESH_REGION_ID);
 }
 
-/** Returns a refresh region round `origin`, followed by circles for the nearest monitored zones. */
+/** Returns a refresh region centred on `origin`, followed by circles for the nearest monitored zones. */
 export function planGeofences(origin: LatLon, context: AlertContext): GeofenceRegion[] {
   const zones = context.zones.filter((zone) => isZoneMonitored(zone, context));
   const matches = createPolygonIndex(zones).findNearest(origin, {
@@ -67,15 +67,15 @@ export function planGeofences(origin: LatLon, context: AlertContext): GeofenceRe
 
   // No enter event comes for a zone that is omitted or whose circle already contains the user, so
   // the refresh region must end before the nearest such zone.
-  const unguardedMatch = matches.find((_, index) => {
+  const nearestWithoutEnterEvent = matches.find((_, index) => {
     const region = zoneRegions.at(index);
     return !region || getDistanceM(origin, region.center) <= region.radiusM + MIN_ORIGIN_SHIFT_M;
   });
-  const clearanceM = Math.min(unguardedMatch?.distanceM ?? Infinity, MAX_REFRESH_RADIUS_M);
+  const radiusM = Math.min(nearestWithoutEnterEvent?.distanceM ?? Infinity, MAX_REFRESH_RADIUS_M);
   const refreshRegion = {
     id: REFRESH_REGION_ID,
     center: { lat: origin.lat, lon: origin.lon },
-    radiusM: Math.max(Math.floor(clearanceM), MIN_REFRESH_RADIUS_M),
+    radiusM: Math.max(Math.floor(radiusM), MIN_REFRESH_RADIUS_M),
   };
   return [refreshRegion, ...zoneRegions];
 }
@@ -99,4 +99,15 @@ export function isPlanOutdated(regions: readonly GeofenceRegion[], fix: Fix): bo
 /** Returns true if `event` enters a zone's circle or leaves the refresh region. */
 export function doesEventNeedFix({ regionId, type }: GeofenceEvent): boolean {
   return type === (regionId === REFRESH_REGION_ID ? "exit" : "enter");
+}
+
+/** Returns true if `event` enters a circle that already contained the origin of `regions`. */
+export function isEnterEventReplayed(
+  { regionId, type }: GeofenceEvent,
+  regions: readonly GeofenceRegion[],
+): boolean {
+  const region = regions.find(({ id }) => id === regionId);
+  const origin = findRefreshRegion(regions)?.center;
+  if (type !== "enter" || region === undefined || origin === undefined) return false;
+  return getDistanceM(origin, region.center) <= region.radiusM;
 }

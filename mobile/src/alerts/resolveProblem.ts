@@ -1,16 +1,20 @@
 import { i18n } from "@/i18n/i18n";
-import { isLocationAvailable, requestLocationAccess } from "@/location/locationStore";
+import {
+  isLocationAvailable,
+  requestAlwaysAccess,
+  requestLocationAccess,
+} from "@/location/locationStore";
 import { offerSystemSettings } from "@/location/offerSystemSettings";
 import { registerPushChannel } from "@/notices/noticeStore";
 
 import { requestNotificationAccess } from "./notificationAccess";
 import type { PermissionProblem } from "./permissionProblem";
 
-/** Each resolves to true if it has solved its problem without leaving the app. */
+/** Each resolves to false if the OS has refused it. */
 const IN_APP_REQUESTS: Partial<Record<PermissionProblem, () => Promise<boolean>>> = {
   locationDenied: async () => isLocationAvailable(await requestLocationAccess("whileUsing")),
   approximateOnly: async () => (await requestLocationAccess("whileUsing")).isPrecise,
-  whileUsingOnly: async () => (await requestLocationAccess("always")).access === "always",
+  whileUsingOnly: async () => (await requestAlwaysAccess()) !== "refused",
   notificationsRefused: requestNotificationAccess,
   pushFailed: registerPushChannel,
 };

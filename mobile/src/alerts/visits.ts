@@ -42,15 +42,21 @@ function getPrecedingFixes({ recentFixes }: VisitState, fix: Fix): Fix[] {
   );
 }
 
+/** Returns the ids of the zones that `fix` is inside, or too close to for a visit to end. */
+export function findZoneIdsWithinExitDistance(zones: readonly Zone[], fix: Fix): string[] {
+  return getPolygonIndex(zones)
+    .findNearest(fix, { maxDistanceM: Math.max(EXIT_DISTANCE_M, fix.accuracyM) })
+    .map(({ item }) => item.id);
+}
+
 function getContinuingZoneIds(visits: VisitState, fix: Fix, zones: readonly Zone[]): string[] {
   const previousFix = visits.recentFixes.at(-1);
   if (previousFix === undefined || visits.announcedZoneIds.length === 0) return [];
   if (Math.abs(fix.timestampMs - previousFix.timestampMs) >= VISIT_TIMEOUT_MS) return [];
 
-  return getPolygonIndex(zones)
-    .findNearest(fix, { maxDistanceM: Math.max(EXIT_DISTANCE_M, fix.accuracyM) })
-    .map(({ item }) => item.id)
-    .filter((zoneId) => visits.announcedZoneIds.includes(zoneId));
+  return findZoneIdsWithinExitDistance(zones, fix).filter((zoneId) =>
+    visits.announcedZoneIds.includes(zoneId),
+  );
 }
 
 /** Returns the zones that contain `to`, and those that the segment from `from` crosses into. */

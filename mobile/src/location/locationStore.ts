@@ -39,27 +39,31 @@ export async function refreshLocationPermission(): Promise<LocationPermission> {
 }
 
 /**
- * Asks for `level` and returns the resulting permission. Both platforms grant `always` in a second
- * step, which is explained first because the system dialog may not be in the app's language.
+ * Asks for `always`, which both platforms grant only after `whileUsing`. An explanation comes first,
+ * because the system dialog may not be in the app's language.
  */
-export async function requestLocationAccess(
-  level: LocationAccessLevel,
-): Promise<LocationPermission> {
+export async function requestAlwaysAccess(): Promise<"granted" | "refused" | "cancelled"> {
   const { location, dialogs } = getServices();
-  await location.requestPermission("whileUsing");
-  const foregroundPermission = await refreshLocationPermission();
-  if (level === "whileUsing" || foregroundPermission.access !== "whileUsing") {
-    return foregroundPermission;
-  }
-
   const isConfirmed = await dialogs.requestConfirmation({
     title: i18n.t("alerts.alwaysExplainer.title"),
     message: i18n.t("alerts.alwaysExplainer.message"),
     confirmLabel: i18n.t("alerts.alwaysExplainer.confirm"),
     cancelLabel: i18n.t("alerts.notNow"),
   });
-  if (isConfirmed) await location.requestPermission("always");
-  return refreshLocationPermission();
+  if (!isConfirmed) return "cancelled";
+
+  await location.requestPermission("always");
+  return (await refreshLocationPermission()).access === "always" ? "granted" : "refused";
+}
+
+/** Asks for `level` and returns the resulting permission. */
+export async function requestLocationAccess(
+  level: LocationAccessLevel,
+): Promise<LocationPermission> {
+  await getServices().location.requestPermission("whileUsing");
+  const { access } = await refreshLocationPermission();
+  if (level === "always" && access === "whileUsing") await requestAlwaysAccess();
+  return { ...permission };
 }
 
 export function getLatestFix(): Fix | undefined {

@@ -3,6 +3,7 @@ import type { Fix } from "@/services/location";
 import { getServices } from "@/services/services";
 import type { Unsubscribe } from "@/services/subscription";
 
+import { isAppInBackground } from "./isAppInBackground";
 import {
   getLocationPermission,
   isLocationAvailable,
@@ -15,9 +16,8 @@ export function watchFixes(intervalMs: number, listener: (fix: Fix) => void): Un
 
   function restartWatch(): void {
     stopWatch?.();
-    stopWatch = isLocationAvailable(getLocationPermission())
-      ? getServices().location.watchFixes(intervalMs, listener)
-      : undefined;
+    const canWatch = isLocationAvailable(getLocationPermission()) && !isAppInBackground();
+    stopWatch = canWatch ? getServices().location.watchFixes(intervalMs, listener) : undefined;
   }
 
   restartWatch();

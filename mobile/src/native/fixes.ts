@@ -1,13 +1,15 @@
 import type { LocationObject } from "expo-location";
+import { Platform } from "react-native";
 
 import type { Fix } from "@/services/location";
 
-/** Lets through a fix that Android delivers slightly before its interval. */
+/** Accepts a fix that Android delivers slightly before its interval. */
 const MIN_INTERVAL_FRACTION = 0.8;
 
 /** iOS reports an unknown measurement as negative, and Android as 0. */
 function getKnownValue(value: number | null): number | undefined {
-  return value !== null && value > 0 ? value : undefined;
+  if (value === null || value < 0) return undefined;
+  return value === 0 && Platform.OS === "android" ? undefined : value;
 }
 
 /** Returns undefined for a location without an accuracy, which marks its position as invalid. */

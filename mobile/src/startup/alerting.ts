@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from "@glannau/core/time/durations";
+import { type Href, router } from "expo-router";
 
 import { onAlertContextChange } from "@/alerts/alertContext";
 import { loadDismissedProblems, resetDismissedProblems } from "@/alerts/dismissedProblems";
@@ -15,6 +16,7 @@ import {
 } from "@/alerts/notificationAccess";
 import { loadVisits, resetVisits } from "@/alerts/visitStore";
 import { i18n } from "@/i18n/i18n";
+import { isAppInBackground } from "@/location/isAppInBackground";
 import {
   getLatestFix,
   getLocationPermission,
@@ -37,7 +39,6 @@ import { onForeground } from "@/services/appState";
 import { getServices } from "@/services/services";
 import type { Unsubscribe } from "@/services/subscription";
 import { endExpiredTrip, endTrip, loadTrip, restoreTrip } from "@/trips/tripStore";
-import { openLink } from "@/ui/openLink";
 
 import {
   evaluateCachedPosition,
@@ -137,7 +138,7 @@ export async function runPeriodicAlerting(): Promise<void> {
 export function startAlerting(): Unsubscribe[] {
   const { location, notifications } = getServices();
   runInBackground("create the notification channels", registerNotificationChannels());
-  handleForeground();
+  if (!isAppInBackground()) handleForeground();
   i18n.on("languageChanged", handleLanguageChange);
   const timer = setInterval(
     () => runInBackground("run periodic alerting", runPeriodicAlerting()),
@@ -156,7 +157,7 @@ export function startAlerting(): Unsubscribe[] {
     ...onAlertContextChange(handleAlertContextChange),
     onNotificationAccessChange(pollNotices),
     onReconnect(pollNotices),
-    notifications.onOpen(openLink),
+    notifications.onOpen((path) => router.navigate(path as Href)),
     () => i18n.off("languageChanged", handleLanguageChange),
     () => clearInterval(timer),
   ];

@@ -2,8 +2,11 @@ import { MINUTE_MS } from "@glannau/core/time/durations";
 
 import { raiseEntryAlerts } from "@/alerts/entryAlerts";
 import { isFixOutOfOrder } from "@/alerts/fixQuality";
-import { startProximityTracking, updateMonitoring } from "@/alerts/geofenceMonitor";
-import { doesEventNeedFix } from "@/alerts/geofencePlan";
+import {
+  shouldHandleEvent,
+  startProximityTracking,
+  updateMonitoring,
+} from "@/alerts/geofenceMonitor";
 import { getLatestFix, setLatestFix } from "@/location/locationStore";
 import { logFailure } from "@/logging/logFailure";
 import type { Fix, GeofenceEvent } from "@/services/location";
@@ -11,7 +14,7 @@ import { getServices } from "@/services/services";
 import { createSerialQueue } from "@/storage/serialQueue";
 import { endExpiredTrip, raiseTripWarnings } from "@/trips/tripStore";
 
-/** Too old for an alert, but good enough to centre the map until the GPS answers. */
+/** Too old for an alert, but good enough to centre the map until a new fix arrives. */
 const MAX_CACHED_FIX_AGE_MS = 30 * MINUTE_MS;
 
 const enqueueTask = createSerialQueue();
@@ -40,7 +43,7 @@ export async function evaluateCachedPosition(): Promise<void> {
 }
 
 export async function handleGeofenceEvent(event: GeofenceEvent): Promise<void> {
-  if (!doesEventNeedFix(event)) return;
+  if (!shouldHandleEvent(event)) return;
   // Android may not deliver a new fix for minutes, and the cached one often caused the event.
   await evaluateCachedPosition();
   await startProximityTracking();

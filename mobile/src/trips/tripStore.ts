@@ -16,7 +16,7 @@ import { getServices } from "@/services/services";
 import { createPersistentStore } from "@/storage/persistentStore";
 import { createSerialQueue } from "@/storage/serialQueue";
 
-import { decideTripWarnings } from "./approach";
+import { decideTripWarnings, recordTripWarnings } from "./approach";
 import { getRemainingMs, type Trip, tripSchema } from "./trip";
 import {
   cancelTripNotification,
@@ -28,8 +28,8 @@ const store = createPersistentStore(
   "trip",
   z.object({
     trip: tripSchema.nullable().default(null),
-    /** The zones that the user has been told about on this trip. */
     warnedZoneIds: z.array(z.string()).default([]),
+    enteredZoneIds: z.array(z.string()).default([]),
   }),
 );
 const enqueueTask = createSerialQueue();
@@ -72,7 +72,7 @@ export async function startTrip({ routeId }: Pick<Trip, "routeId"> = {}): Promis
     const trip = { startedAtMs: Date.now(), routeId };
     await startTripUpdates();
     await Promise.all([
-      store.update({ trip, warnedZoneIds: [] }),
+      store.update({ trip, warnedZoneIds: [], enteredZoneIds: [] }),
       scheduleExpiryNotification(trip),
       postponeGpsLostNotification(trip),
     ]);
@@ -104,20 +104,18 @@ export function restoreTrip(): Promise<void> {
 }
 
 /** Raises a running trip's warnings at the last usable fix, whose entry alert covered `announcedZones`. */
-export function raiseTripWarnings(announcedZones: readonly Zone[]): Promise<void> {
+export function raiseTripWarnings(announcedZones: Zone[]): Promise<void> {
   return enqueueTask(async () => {
-    const { trip, warnedZoneIds } = store.state;
+    const { trip } = store.state;
     if (trip === null) return;
 
-    const { ahead, inside } = decideTripWarnings(getVisits(), warnedZoneIds, getAlertContext());
-    const warnedZones = [
-      ...announcedZones,
-      ...(await notifyZones(inside, "inside")),
-      ...(await notifyZones(ahead, "ahead")),
-    ];
-    const zoneIds = new Set([...warnedZoneIds, ...warnedZones.map(({ id }) => id)]);
+    const history = recordTripWarnings(store.state, { inside: announcedZones });
+    const dueZones = decideTripWarnings(getVisits().recentFixes, history, getAlertContext());
+    const inside = await notifyZones(dueZones.inside, "inside");
+    const ahead = await notifyZones(dueZones.ahead, "ahead");
+    const hasNotified = announcedZones.length + inside.length + ahead.length > 0;
     await Promise.all([
-      warnedZones.length > 0 && store.update({ warnedZoneIds: [...zoneIds] }),
+      hasNotified && store.update(recordTripWarnings(history, { ahead, inside })),
       postponeGpsLostNotification(trip),
     ]);
   });

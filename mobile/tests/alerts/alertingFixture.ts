@@ -1,3 +1,5 @@
+import { AppState } from "react-native";
+
 import { getContent, setContent } from "@/content/contentStore";
 import { resetPreferences } from "@/preferences/preferencesStore";
 import {
@@ -11,7 +13,7 @@ import { installTestServices } from "../support/services";
 import { createFix, createZone, START_MS } from "./factories";
 
 // Loading the router takes seconds, and these tests render no screen.
-jest.mock("expo-router", () => ({ router: { push: jest.fn() } }));
+jest.mock("expo-router", () => ({ router: {} }));
 
 export function setZones(zones) {
   setContent({ ...getContent(), zones });
@@ -36,7 +38,9 @@ export function setUpAlerting() {
       getTasks().onFixes([createFix(eastM, { timestampMs: Date.now(), ...fields })]),
     emitGeofenceEvent: (regionId, type) => getTasks().onGeofenceEvent({ regionId, type }),
     getShownTitles: () => phone.notifications.shown.map(({ title }) => title),
-    async openApp() {
+    /** Mounts the screens. iOS also does that, with an `appState` of "background", to run a task. */
+    async openApp(appState = "active") {
+      AppState.currentState = appState;
       subscriptions.forEach((unsubscribe) => unsubscribe());
       subscriptions = startAlerting();
       await flushPromises();

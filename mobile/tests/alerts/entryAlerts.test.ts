@@ -81,7 +81,6 @@ it("does not write lastAlert while notifications are refused", async () => {
 });
 
 it("tries again at the next fix after a notification fails", async () => {
-  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
   phone.notifications.show.mockRejectedValueOnce(new Error("Scheduling failed"));
 
   await phone.moveTo(200);
@@ -91,7 +90,6 @@ it("tries again at the next fix after a notification fails", async () => {
 });
 
 it("does not repeat an alert that could not be stored", async () => {
-  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
   const error = new Error("Storage is full");
   AsyncStorage.setItem.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
 

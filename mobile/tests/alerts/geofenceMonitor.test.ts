@@ -1,7 +1,7 @@
 import { updatePreferences } from "@/preferences/preferencesStore";
 
 import { flushPromises, setClock, setUpAlerting, setZones } from "./alertingFixture";
-import { createFix, createZone } from "./factories";
+import { createFix, createPoint, createZone } from "./factories";
 
 const phone = setUpAlerting();
 
@@ -35,6 +35,14 @@ describe("registration", () => {
     await phone.openApp();
 
     expect(phone.location.startGeofencing).toHaveBeenCalledTimes(2);
+  });
+
+  it("is not repeated when iOS mounts the screens in the background", async () => {
+    await phone.moveTo(-3000);
+
+    await phone.openApp("background");
+
+    expect(phone.location.startGeofencing).toHaveBeenCalledTimes(1);
   });
 
   it("is not repeated after the event that it replays", async () => {
@@ -129,9 +137,83 @@ describe("background updates", () => {
     },
   );
 
+  it("stop after 10 minutes of ±35 m indoor fixes that lie 70 m apart", async () => {
+    await phone.moveTo(-500, { accuracyM: 35 });
+    setClock("10:05");
+    await phone.moveTo(-430, { accuracyM: 35 });
+    setClock("10:10");
+    await phone.moveTo(-500, { accuracyM: 35 });
+
+    expect(phone.location.isRunning("proximity")).toBe(false);
+  });
+
+  it("continue after a 600 m walk that began with a ±1400 m fix", async () => {
+    await phone.moveTo(-1000, { accuracyM: 1400 });
+    setClock("10:10");
+    await phone.moveTo(-400);
+
+    expect(phone.location.isRunning("proximity")).toBe(true);
+  });
+
   it("are not stopped by a distant fix from before the event", async () => {
     await phone.moveTo(-3000, { timestampMs: Date.now() - 60_000 });
 
     expect(phone.location.isRunning("proximity")).toBe(true);
   });
+});
+
+describe("background updates that stopped at a home 800 m from a zone", () => {
+  beforeEach(async () => {
+    await phone.emitGeofenceEvent("zone:cove", "enter");
+    await phone.moveTo(-800);
+    setClock("10:10");
+    await phone.moveTo(-800);
+    setClock("18:00");
+  });
+
+  it("do not restart when a process start replays the enter event", async () => {
+    await phone.emitGeofenceEvent("zone:cove", "enter");
+
+    expect(phone.location.isRunning("proximity")).toBe(false);
+  });
+
+  it("restart when opening the app replays the enter event", async () => {
+    await phone.openApp();
+
+    await phone.emitGeofenceEvent("zone:cove", "enter");
+
+    expect(phone.location.isRunning("proximity")).toBe(true);
+  });
+
+  it("restart on an enter event after the user has been 20 km away", async () => {
+    await phone.moveTo(-20_000);
+
+    await phone.emitGeofenceEvent("zone:cove", "enter");
+
+    expect(phone.location.isRunning("proximity")).toBe(true);
+  });
+
+  it.each([
+    ["18:01", true],
+    ["18:02", false],
+  ])(
+    "after an exit at 18:00 and a ±1400 m fix at %s, are running: %s",
+    async (time, isExpected) => {
+      await phone.emitGeofenceEvent("refresh", "exit");
+      setClock(time);
+
+      await phone.moveTo(-700, { accuracyM: 1400 });
+
+      expect(phone.location.isRunning("proximity")).toBe(isExpected);
+    },
+  );
+});
+
+it("starts no foreground watch when iOS mounts the screens in the background", async () => {
+  await phone.openApp("background");
+
+  phone.location.emitFix(createPoint(200));
+  await flushPromises();
+
+  expect(phone.notifications.shown).toEqual([]);
 });

@@ -1,4 +1,6 @@
+import { router } from "expo-router";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { AppState } from "react-native";
 
 import { getPreferences } from "@/preferences/preferencesStore";
 import { clearAlertingState } from "@/startup/alerting";
@@ -10,6 +12,7 @@ import { installTestServices } from "../support/services";
 let services;
 
 beforeEach(async () => {
+  AppState.currentState = "active";
   services = installTestServices();
   services.network.setConnected(false);
   await clearAlertingState();
@@ -55,6 +58,16 @@ describe("permission banner", () => {
     ]);
     expect(screen.queryByText("Background alerts are off")).toBeNull();
   });
+
+  it("shows no second dialog after “Not now” to “Always”", async () => {
+    services.location.setPermission({ access: "whileUsing" });
+    services.dialogs.requestConfirmation.mockResolvedValue(false);
+    await renderApp("/settings");
+
+    await pressButton("Allow all the time");
+
+    expect(services.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+  });
 });
 
 it("mutes one zone type from Settings", async () => {
@@ -74,6 +87,40 @@ it("opens the zone of the notification that launched the app", async () => {
   await renderApp("/");
 
   await waitFor(() => expect(screen).toHavePathname("/zones/marloes-seals"));
+});
+
+it("opens no second copy of the screen that a tapped notification names", async () => {
+  await renderApp("/trip");
+
+  await act(() => services.notifications.emitOpen("/trip"));
+  act(() => router.back());
+
+  expect(screen).toHavePathname("/");
+});
+
+it.each([
+  ["active", 1],
+  ["background", 0],
+])("in the app state %s, a fix moves the trip map %d times", async (appState, expectedCount) => {
+  await startTrip();
+  await renderApp("/trip");
+  AppState.currentState = appState;
+
+  await act(async () => services.location.emitFix({ lat: 51.74, lon: -5.26 }));
+
+  expect(services.MapView.showBounds).toHaveBeenCalledTimes(expectedCount);
+});
+
+it.each([
+  [undefined, 1],
+  ["coast-walk", 0],
+])("with the route id %s, a trip shows %d “No zone here” cards", async (routeId, expectedCount) => {
+  await startTrip({ routeId });
+  await renderApp("/trip");
+
+  await act(async () => services.location.emitFix({ lat: 51.7305, lon: -5.1955 }));
+
+  expect(screen.queryAllByText("No zone here")).toHaveLength(expectedCount);
 });
 
 it("passes the trip map the same polygons after a fix", async () => {

@@ -87,6 +87,16 @@ describe("visits", () => {
     expect(countDueZones(fixes)).toEqual(expectedCounts);
   });
 
+  it("does not end a visit at a ±90 m fix 70 m outside", () => {
+    const fixes = [
+      createFix(10),
+      createFix(-70, { accuracyM: 90, seconds: 20 }),
+      createFix(10, { seconds: 40 }),
+    ];
+
+    expect(countDueZones(fixes)).toEqual([1, 0, 0]);
+  });
+
   it("does not alert again during a 10-hour stay", () => {
     const fixes = [0, 5, 10].map((hours) => createFix(200, { seconds: hours * HOUR_SECONDS }));
 

@@ -55,6 +55,12 @@ describe("fixes", () => {
     expect(fix).toEqual({ lat: 51.7305, lon: -5.2454, accuracyM: 8, timestampMs: 1000 });
   });
 
+  it("keeps a speed of 0 on iOS, where it is a measurement", () => {
+    expect(toFix(createLocation({ speed: 0 })).speedMps).toBe(
+      Platform.select({ ios: 0, android: undefined }),
+    );
+  });
+
   it("drops a location with a negative accuracy", () => {
     expect(toFix(createLocation({ accuracy: -1 }))).toBeUndefined();
   });

@@ -16,6 +16,8 @@ import { installTestServices } from "../support/services";
 
 const ENTER = 1;
 const STORAGE_DELAY_MS = 50;
+const STORED_TRIP = { trip: { startedAtMs: Date.parse("2027-09-11T09:00:00Z") } };
+const APPROACHING_SEALS = { latitude: 51.7406, longitude: -5.277, heading: 180 };
 /** Libraries that hold no app state, and are slow to load again. */
 const SHARED_MODULES = ["react-native", "zod"];
 
@@ -72,11 +74,21 @@ it("alerts at 10:00 in the stored language, and not when a start at 10:05 replay
 });
 
 it("continues a stored trip", async () => {
-  await writeStoredValue("trip", { trip: { startedAtMs: Date.parse("2027-09-11T09:00:00Z") } });
+  await writeStoredValue("trip", STORED_TRIP);
   startHeadlessProcess("10:00");
 
-  const location = createLocation({ latitude: 51.7406, longitude: -5.277, heading: 180 });
-  await executeTask("trip", { locations: [location] });
+  await executeTask("trip", { locations: [createLocation(APPROACHING_SEALS)] });
 
   expect(getRequestedTitles()).toContain("Seal area ahead");
+});
+
+it("does not repeat a trip's warning after a restart", async () => {
+  await writeStoredValue("trip", STORED_TRIP);
+
+  for (const time of ["10:00", "10:01"]) {
+    startHeadlessProcess(time);
+    await executeTask("trip", { locations: [createLocation(APPROACHING_SEALS)] });
+  }
+
+  expect(getRequestedTitles().filter((title) => title === "Seal area ahead")).toHaveLength(1);
 });

@@ -7,9 +7,9 @@ import { createContext, createFix, createZone, START_MS } from "../alerts/factor
 const EASTWARDS = { speedMps: 5, courseDeg: 90 };
 
 describe("decideTripWarnings", () => {
-  function countZonesAhead(fix, { announcedZoneIds = [], ...context } = {}) {
-    const visits = { recentFixes: [fix], announcedZoneIds };
-    return decideTripWarnings(visits, [], createContext(context)).ahead.length;
+  function countZonesAhead(fix, { enteredZoneIds = [], ...context } = {}) {
+    const history = { warnedZoneIds: [], enteredZoneIds };
+    return decideTripWarnings([fix], history, createContext(context)).ahead.length;
   }
 
   it.each([
@@ -29,7 +29,7 @@ describe("decideTripWarnings", () => {
   it.each([
     ["out of season", { zones: [createZone({ activeFrom: "03-01", activeTo: "07-31" })] }],
     ["muted", { mutedZoneTypes: ["seal"] }],
-    ["still being visited", { announcedZoneIds: ["cove"] }],
+    ["still being visited", { enteredZoneIds: ["cove"] }],
   ])("does not warn of a zone that is %s", (_name, state) => {
     expect(countZonesAhead(createFix(-30, EASTWARDS), state)).toBe(0);
   });

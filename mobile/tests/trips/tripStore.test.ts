@@ -68,6 +68,45 @@ describe("warnings", () => {
     expect(phone.getShownTitles()).toEqual(["You’re in a seal area", "Seal area ahead"]);
   });
 
+  it("are not silenced by an earlier entry alert in a car park 30 m from the zone", async () => {
+    await phone.moveTo(5);
+    await startTrip();
+
+    await phone.moveTo(-30, EASTWARDS);
+
+    expect(phone.getShownTitles()).toEqual(["You’re in a seal area", "Seal area ahead"]);
+  });
+
+  it("are raised on the return to the zone that the trip started in", async () => {
+    await startTrip();
+    await phone.moveTo(200);
+
+    await phone.moveTo(-300, EASTWARDS);
+
+    expect(phone.getShownTitles()).toEqual(["You’re in a seal area", "Seal area ahead"]);
+  });
+
+  it("are not raised by a fix 20 m outside a zone that was just entered", async () => {
+    await startTrip();
+    await phone.moveTo(5, EASTWARDS);
+
+    await phone.moveTo(-20, EASTWARDS);
+
+    expect(phone.getShownTitles()).toEqual(["You’re in a seal area"]);
+  });
+
+  it("cover the entry when both the alert and the warning were raised in the car park", async () => {
+    await updatePreferences({ lastAlert: { cove: "2027-09-11T09:55:00.000Z" } });
+    await startTrip();
+    await phone.moveTo(-100, EASTWARDS);
+    setClock("12:00");
+
+    await phone.moveTo(200);
+    await phone.moveTo(210);
+
+    expect(phone.getShownTitles()).toEqual(["Seal area ahead", "You’re in a seal area"]);
+  });
+
   it("cover an unwarned entry whose alert is suppressed", async () => {
     await updatePreferences({ lastAlert: { cove: "2027-09-11T09:00:00.000Z" } });
     await startTrip();
@@ -75,6 +114,15 @@ describe("warnings", () => {
     await phone.moveTo(200);
 
     expect(phone.getShownTitles()).toEqual(["You’re in a seal area"]);
+  });
+
+  it("do not cover an entry into a muted zone", async () => {
+    await updatePreferences({ mutedZoneTypes: ["seal"] });
+    await startTrip();
+
+    await phone.moveTo(200);
+
+    expect(phone.getShownTitles()).toEqual([]);
   });
 
   it("do not repeat an entry alert from the same trip", async () => {

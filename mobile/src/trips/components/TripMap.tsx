@@ -8,6 +8,7 @@ import { StyleSheet } from "react-native";
 import { CoastMap } from "@/basemap/components/CoastMap";
 import type { CoastMapHandle } from "@/basemap/hooks/useMapCamera";
 import { useContent } from "@/content/contentStore";
+import { isAppInBackground } from "@/location/isAppInBackground";
 import type { MapLine, MapMarker } from "@/services/mapView";
 import { IconButton } from "@/ui/IconButton";
 import { navigateBack } from "@/ui/navigateBack";
@@ -18,7 +19,6 @@ import { createZonePolygons } from "@/zones/zoneOverlays";
 import type { TripStatus } from "../tripStatus";
 
 const INITIAL_VIEW_RADIUS_M = 1500;
-const FOLLOW_ZOOM = 13.5;
 /** Clears the panel's rounded top and the map's credit. */
 const CONTROL_BOTTOM = radii.sheet + 28;
 
@@ -31,6 +31,8 @@ export interface TripMapContent {
 
 interface TripMapProps extends TripMapContent {
   status: TripStatus;
+  /** The zoom that the first fix sets. */
+  followZoom: number;
   /** The height that the status cards cover. */
   topInset: number;
 }
@@ -38,6 +40,7 @@ interface TripMapProps extends TripMapContent {
 /** Fills its parent, and follows the user until they drag it. */
 export function TripMap({
   status: { motion, signal },
+  followZoom,
   topInset,
   initialBounds = WALES_BOUNDS,
   ...overlays
@@ -56,10 +59,10 @@ export function TripMap({
   // Every fix recentres, even a stationary one, because the map's size changes with the cards.
   const { lat, lon, timestampMs } = signal === "good" && isFollowing && isFocused ? motion : {};
   useEffect(() => {
-    if (lat === undefined || lon === undefined) return;
-    mapRef.current?.centerOn({ lat, lon }, hasZoomedRef.current ? undefined : FOLLOW_ZOOM);
+    if (lat === undefined || lon === undefined || isAppInBackground()) return;
+    mapRef.current?.centerOn({ lat, lon }, hasZoomedRef.current ? undefined : followZoom);
     hasZoomedRef.current = true;
-  }, [lat, lon, timestampMs, topInset]);
+  }, [lat, lon, timestampMs, topInset, followZoom]);
 
   return (
     <>

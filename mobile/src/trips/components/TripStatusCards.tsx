@@ -18,7 +18,7 @@ interface TripStatusCardsProps {
 }
 
 /** The next zone ahead and the zone that the user is in, or why neither is shown. */
-export function TripStatusCards({ trip, status }: TripStatusCardsProps): ReactElement {
+export function TripStatusCards({ trip, status }: TripStatusCardsProps): ReactElement | null {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const isShortScreen = height / fontScale < MIN_TWO_CARD_HEIGHT;
@@ -42,5 +42,7 @@ export function TripStatusCards({ trip, status }: TripStatusCardsProps): ReactEl
     );
   }
   if (currentZone) return <ZoneStatusCard item={currentZone} entryDistanceM={0} />;
+  // A walking route's guidance leaves too little of the map for a card that names no zone.
+  if (trip.routeId !== undefined) return null;
   return <MessageStatusCard kind={motion.courseDeg === undefined ? "stationary" : "clear"} />;
 }

@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useRecentFixes } from "@/alerts/visitStore";
+import { MAX_MAP_ZOOM } from "@/basemap/hooks/useMapCamera";
 import { useContent } from "@/content/contentStore";
 import { createThemedStyles } from "@/ui/theme";
 import { useNow } from "@/ui/useNow";
@@ -17,6 +18,8 @@ import { TripPanel } from "./TripPanel";
 import { TripStatusCards } from "./TripStatusCards";
 
 const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
+/** A walking route uses `MAX_MAP_ZOOM` instead, because its waypoints overlap at this zoom. */
+const DEFAULT_FOLLOW_ZOOM = 13.5;
 /** The screen scrolls, as with large text, instead of showing less of the map than this. */
 const MIN_VISIBLE_MAP_HEIGHT = 150;
 
@@ -41,7 +44,12 @@ export function TripView({ renderGuidance, ...mapContent }: TripViewProps): Reac
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
       <View style={styles.mapArea}>
-        <TripMap status={status} topInset={cardsHeight} {...mapContent} />
+        <TripMap
+          status={status}
+          followZoom={trip.routeId === undefined ? DEFAULT_FOLLOW_ZOOM : MAX_MAP_ZOOM}
+          topInset={cardsHeight}
+          {...mapContent}
+        />
         <View
           onLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}
           style={[styles.cards, { paddingTop: insets.top + 10 }]}
