@@ -1,4 +1,3 @@
-import type { Species } from "@glannau/core/content/species";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
