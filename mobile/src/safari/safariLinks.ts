@@ -1,13 +1,8 @@
-import type { LatLon } from "@glannau/core/geo/geometry";
 import { router } from "expo-router";
 
 /** Opens a Big 5 report on `speciesId`, or with the species still to choose if it is undefined. */
 export function openBig5Report(speciesId?: string): void {
   router.navigate({ pathname: "/report/new", params: { type: "safariBig5", speciesId } });
-}
-
-export function showOnMap({ lat, lon }: LatLon): void {
-  router.navigate({ pathname: "/map", params: { lat, lon } });
 }
 
 export function openSpecies(speciesId: string): void {

@@ -1,6 +1,6 @@
 import { type Color, createGradient, type Gradient } from "../color";
-import { addHeight, addVectors, FULL_TURN_RAD, toDirection, type Vector } from "../math";
 import { getPatchNoise } from "../landscape/cover";
+import { addHeight, addVectors, FULL_TURN_RAD, toDirection, type Vector } from "../math";
 import { drawDisc, drawLine, drawShadow, drawStroke } from "./brush";
 import type { DrawPlant, PlantContext } from "./sceneObject";
 

@@ -5,7 +5,7 @@ export const MAX_DISTANCE_M = 28_000;
 const LOG_DISTANCE_RANGE = Math.log(MAX_DISTANCE_M / MIN_DISTANCE_M);
 
 /** A point's bearing and the logarithm of its distance, each from 0 to 1. */
-export interface GridPosition {
+interface GridPosition {
   bearingFraction: number;
   distanceFraction: number;
 }

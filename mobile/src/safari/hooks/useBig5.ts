@@ -6,7 +6,7 @@ import { useReports } from "@/reports/reportStore";
 
 import { selectByIds } from "../regionContent";
 
-export interface Big5Item {
+interface Big5Item {
   species: Species;
   /** True if this phone holds a submitted report of the species, of any type. */
   isReported: boolean;

@@ -9,9 +9,9 @@ import { Banner } from "@/ui/Banner";
 import { CardList } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { Section } from "@/ui/Section";
+import { showOnMap } from "@/ui/showOnMap";
 
 import { formatPosition } from "../../formatRoute";
-import { showOnMap } from "../../safariLinks";
 
 const WALKING_CODE_ID = "shore-walking";
 

@@ -1,7 +1,6 @@
 import type { Route } from "@glannau/core/content/safari";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { ContentText } from "@/content/components/ContentText";
 import { useContent, useContentItem } from "@/content/contentStore";
@@ -30,7 +29,7 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
       header={<NavigationHeader title={t("safari.route.title")} />}
       footer={<StartRouteButton route={route} />}
     >
-      <ContentText role="heading" item={route} field="name" variant="title" style={styles.name} />
+      <ContentText role="heading" item={route} field="name" variant="compactTitle" />
       <RouteFigures route={route} />
       <RouteMapCard route={route} />
       <ContentText item={route} field="desc" />
@@ -55,5 +54,3 @@ export function RouteDetailScreen({ routeId }: { routeId: string }): ReactElemen
     </RegionGuard>
   );
 }
-
-const styles = StyleSheet.create({ name: { fontSize: 28, lineHeight: 33, marginBottom: -4 } });

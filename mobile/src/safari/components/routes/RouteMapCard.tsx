@@ -8,10 +8,10 @@ import { StaticMap } from "@/basemap/components/StaticMap";
 import { CardList } from "@/ui/Card";
 import { IconButton } from "@/ui/IconButton";
 import { ListRow } from "@/ui/ListRow";
+import { showOnMap } from "@/ui/showOnMap";
 import { useTheme } from "@/ui/theme";
 
 import { createRouteLine } from "../../routeOverlays";
-import { showOnMap } from "../../safariLinks";
 
 const MAP_HEIGHT = 300;
 const MAP_MARGIN_M = 80;

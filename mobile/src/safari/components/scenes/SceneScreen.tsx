@@ -1,5 +1,5 @@
 import type { Scene } from "@glannau/core/content/safari";
-import { Stack, useIsFocused } from "expo-router";
+import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -48,8 +48,6 @@ function SceneViewer({ scene }: { scene: Scene }): ReactElement {
   const hasPanorama = state.shownImageUrl !== undefined;
   return (
     <View style={styles.screen}>
-      {/* From iOS 26, a drag anywhere on the screen would otherwise go back. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {isFocused && hasPanorama && <StatusBar style="dark" />}
       <View
         accessible

@@ -45,7 +45,7 @@ export function ViewerControls({
       </View>
       {hasPanorama && shownImageUrl !== imageUrl && (
         <ActivityIndicator
-          aria-label={t("safari.viewer.loading")}
+          accessibilityLabel={t("safari.viewer.loading")}
           size="large"
           color={lightTheme.colors.surface}
         />
