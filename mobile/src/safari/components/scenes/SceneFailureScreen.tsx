@@ -40,7 +40,7 @@ export function SceneFailureScreen({
         message={t(`safari.viewer.failures.${failure}`)}
         action={{ label: t("common.retry"), onPress: onRetry }}
       />
-      <View>
+      <View style={styles.figure}>
         <ScenePicture imageUrl={getImageUrl(scene, version)} style={styles.picture} />
         <SceneCredit scene={scene} version={version} />
       </View>
@@ -51,5 +51,6 @@ export function SceneFailureScreen({
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 1, overflow: "hidden", marginBottom: 6, borderRadius: radii.card },
+  figure: { gap: 6 },
+  picture: { aspectRatio: 1, overflow: "hidden", borderRadius: radii.card },
 });
