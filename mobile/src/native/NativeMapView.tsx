@@ -6,15 +6,13 @@ import MapView, { type MapPressEvent, type Region } from "react-native-maps";
 import type { MapViewProps } from "@/services/mapView";
 
 import { BasemapTiles } from "./map/BasemapTiles";
+import { getCameraZoomRange } from "./map/cameraZoomRange";
 import { MapImageMarker } from "./map/MapImageMarker";
 import { LineShape, PolygonShape } from "./map/MapShapes";
 import { toBounds, toRegion } from "./map/regions";
 
 /** Google Maps throws if its padding leaves no room for the camera. */
 const MAX_INSET_FRACTION = 0.8;
-
-/** On iOS, react-native-maps counts zoom in tiles of 512 pt instead of 256 pt. */
-const ZOOM_LEVEL_OFFSET = Platform.OS === "ios" ? -1 : 0;
 
 /** The map stays north-up and flat, because the bundled tiles carry their own labels. */
 const FIXED_PROPS = {
@@ -68,8 +66,12 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
     <MapView
       {...FIXED_PROPS}
       {...(isAndroid
-        ? { mapPadding: insets }
-        : { legalLabelInsets: insets, appleLogoInsets: insets })}
+        ? { mapPadding: insets, minZoomLevel: props.minZoom, maxZoomLevel: props.maxZoom }
+        : {
+            legalLabelInsets: insets,
+            appleLogoInsets: insets,
+            cameraZoomRange: getCameraZoomRange(props),
+          })}
       ref={mapRef}
       accessibilityLabel={props.accessibilityLabel}
       style={[StyleSheet.absoluteFill, { backgroundColor: props.backgroundColor }]}
@@ -77,8 +79,6 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
       mapType={isAndroid && props.base === "bundled" ? "none" : "standard"}
       userInterfaceStyle={props.colorScheme}
       initialRegion={initialRegion}
-      minZoomLevel={props.minZoom + ZOOM_LEVEL_OFFSET}
-      maxZoomLevel={props.maxZoom + ZOOM_LEVEL_OFFSET}
       onMapReady={handleMapReady}
       onRegionChangeComplete={handleRegionChange}
       onPress={handlePress}

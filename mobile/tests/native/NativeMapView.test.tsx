@@ -220,11 +220,18 @@ describe("camera", () => {
     expect(animateToRegion).toHaveBeenCalledTimes(1);
   });
 
-  it("lowers the zoom limits by 1 on iOS, which counts zoom in 512 pt tiles", () => {
-    renderMap({ minZoom: 6, maxZoom: 14 });
+  it("limits zoom by level on Android and by camera distance on iOS", () => {
+    renderMap({ minZoom: 6, maxZoom: 14, height: 800 });
 
-    expect([getProps(MapView).minZoomLevel, getProps(MapView).maxZoomLevel]).toEqual(
-      Platform.select({ ios: [5, 13], android: [6, 14] }),
+    const { minZoomLevel, maxZoomLevel, cameraZoomRange } = getProps(MapView);
+    expect({ minZoomLevel, maxZoomLevel, ...cameraZoomRange }).toEqual(
+      Platform.select({
+        android: { minZoomLevel: 6, maxZoomLevel: 14 },
+        ios: {
+          minCenterCoordinateDistance: expect.closeTo(6150, -2),
+          maxCenterCoordinateDistance: expect.closeTo(3_150_000, -4),
+        },
+      }),
     );
   });
 
