@@ -11,7 +11,9 @@ const SAMPLES = [
   { ageDays: 26, count: 1 },
 ];
 
-/** Imports made-up records of each species at its viewing localities, for "Recent records nearby". */
+/**
+ * Imports made-up records of each species at its viewing localities, for "Recent records nearby".
+ */
 export async function loadSampleRecords(database: Database, content: Content): Promise<void> {
   const today = getLondonDate(new Date());
   for (const { id: recordsCentreId } of content.recordsCentres) {

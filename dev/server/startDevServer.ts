@@ -17,7 +17,10 @@ async function storeDevTokens(database: Database): Promise<void> {
   }
 }
 
-/** Starts the production server with CORS, dev tokens, `content/` and sample records. Returns its URL. */
+/**
+ * Starts the production server with CORS, dev tokens, `content/` and sample records. Returns its
+ * URL.
+ */
 export async function startDevServer(): Promise<string> {
   const environment = parseEnvironment(serverEnvironmentSchema, {
     ...process.env,

@@ -54,7 +54,10 @@ export interface ServerOptions {
   getNow?: () => Date;
 }
 
-/** Migrates the database and returns the server, not yet listening. Closing it closes `server.database`. */
+/**
+ * Migrates the database and returns the server, not yet listening. Closing it closes
+ * `server.database`.
+ */
 export async function createServer({
   databaseUrl,
   trustProxy = false,

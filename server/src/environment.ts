@@ -18,7 +18,10 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(DEFAULT_RATE_LIMIT_PER_MINUTE),
 });
 
-/** Parses `variables` by `schema`, treating an empty variable as unset. The error names each invalid one. */
+/**
+ * Parses `variables` by `schema`, treating an empty variable as unset. The error names each invalid
+ * one.
+ */
 export function parseEnvironment<Environment>(
   schema: z.ZodType<Environment>,
   variables: Record<string, string | undefined>,

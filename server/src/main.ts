@@ -10,7 +10,10 @@ import { createStdoutLogStream } from "./http/logging";
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
-/** Stops accepting connections and lets requests in progress finish, for up to `SHUTDOWN_TIMEOUT_MS`. */
+/**
+ * Stops accepting connections and lets requests in progress finish, for up to
+ * `SHUTDOWN_TIMEOUT_MS`.
+ */
 async function shutDown(server: FastifyInstance, signal: NodeJS.Signals): Promise<void> {
   server.log.info({ signal }, "shutting down");
   setTimeout(() => {

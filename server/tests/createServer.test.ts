@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { DrizzleQueryError, sql } from "drizzle-orm";
 import { beforeAll, describe, expect, it, onTestFinished } from "vitest";
 
 import { publishReportContent } from "./support/reportContent";
@@ -74,6 +74,15 @@ describe("the log", () => {
 
     expect(logLines.join()).toContain("SQLSTATE 23514");
     expect(logLines.join()).not.toMatch(/Test Recorder|example\.org|51\.7325|cave/);
+  });
+
+  it("holds no parameter of a failed query that a plugin logs", async () => {
+    const { server, logLines } = await createLoggedServer();
+
+    server.log.error(new DrizzleQueryError("select $1", ["secret"], new Error("Connection lost")));
+
+    expect(logLines.join()).toContain("Connection lost");
+    expect(logLines.join()).not.toContain("secret");
   });
 });
 

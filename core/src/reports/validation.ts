@@ -62,7 +62,10 @@ function createRules(getNow: () => Date, tolerance: TimeTolerance): ReportRule[]
   ];
 }
 
-/** By default zod skips an object's checks once any field is missing; `when` narrows that to `inputs`. */
+/**
+ * By default zod skips an object's checks once any field is missing; `when` narrows that to
+ * `inputs`.
+ */
 function toCheck({ field, code, inputs, isValid }: ReportRule): z.core.$ZodCheck<ReportFields> {
   return z.refine<ReportFields>(isValid, {
     path: [field],
@@ -74,7 +77,10 @@ function toCheck({ field, code, inputs, isValid }: ReportRule): z.core.$ZodCheck
   });
 }
 
-/** Returns the form's errors by field; no keys if `values` is valid at `now`. Unknown keys are ignored. */
+/**
+ * Returns the form's errors by field; no keys if `values` is valid at `now`. Unknown keys are
+ * ignored.
+ */
 export function validateReport(values: unknown, now: Date): ReportFieldErrors {
   const schema = reportFieldsSchema.check(
     ...createRules(() => now, FORM_TIME_TOLERANCE).map(toCheck),

@@ -30,7 +30,10 @@ const receivedContentShape = Object.fromEntries(
   CONTENT_TYPES.map((type) => [type, receivedItemsSchema]),
 ) as Record<ContentType, typeof receivedItemsSchema>;
 
-/** Checks only the envelope of `GET /content`, so that one item of a newer shape does not fail the rest. */
+/**
+ * Checks only the envelope of `GET /content`, so that one item of a newer shape does not fail the
+ * rest.
+ */
 export const contentResponseSchema = z.object({
   ...receivedContentShape,
   updatedAt: z.iso.datetime(),
@@ -41,7 +44,10 @@ export const contentResponseSchema = z.object({
 
 export type ContentResponse = z.infer<typeof contentResponseSchema>;
 
-/** Returns `receivedItems`, parsed. One that this release cannot parse keeps its current version, if any. */
+/**
+ * Returns `receivedItems`, parsed. One that this release cannot parse keeps its current version, if
+ * any.
+ */
 function parseItems(
   type: ContentType,
   receivedItems: ReceivedItem[],

@@ -38,8 +38,9 @@ let stored: { state: ContentState; file?: CacheFile } = { state: BUNDLED_STATE }
 
 async function readFileBody({ name, textLength }: CacheFile): Promise<FileBody> {
   const text = await getServices().files.readText(`${CACHE_DIRECTORY}/${name}`);
-  if (text.length !== textLength)
+  if (text.length !== textLength) {
     throw new Error(`${name} has ${text.length} characters, expected ${textLength}`);
+  }
   return fileBodySchema.parse(JSON.parse(text));
 }
 
@@ -105,7 +106,9 @@ export async function writeContentCache(state: Required<ContentState>): Promise<
   stored = { state, file };
 }
 
-/** Deletes earlier versions and interrupted writes. Call it only after `writeContentCache` succeeds. */
+/**
+ * Deletes earlier versions and interrupted writes. Call it only after `writeContentCache` succeeds.
+ */
 export async function deleteStaleCacheFiles(): Promise<void> {
   const { files } = getServices();
   for (const name of files.listFiles(CACHE_DIRECTORY)) {

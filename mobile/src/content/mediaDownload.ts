@@ -25,7 +25,10 @@ function isRefusal(error: unknown): boolean {
   return error instanceof ApiError && error.failure.kind === "status";
 }
 
-/** Downloads every published image that the phone lacks. Completed files survive a failure or a cancellation. */
+/**
+ * Downloads every published image that the phone lacks. Completed files survive a failure or a
+ * cancellation.
+ */
 export async function startMediaDownload(): Promise<void> {
   if (download.status === "downloading") return;
 

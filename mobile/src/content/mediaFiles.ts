@@ -12,7 +12,9 @@ const MEDIA_DIRECTORY = "media";
 const PARTIAL_FILE_NAME = `${MEDIA_DIRECTORY}/download.partial`;
 const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** Mirrors the directory, so that rendering needs no file system call. The set is replaced whole. */
+/**
+ * Mirrors the directory, so that rendering needs no file system call. The set is replaced whole.
+ */
 const state = proxy({ fileNames: ref(new Set<string>()) });
 const enqueueFileTask = createSerialQueue();
 
@@ -73,7 +75,10 @@ export async function downloadMedia(mediaPath: string, signal?: AbortSignal): Pr
   });
 }
 
-/** Returns the JPEG at `mediaPath` as base64. If it must be downloaded and cannot be, rejects with `ApiError`. */
+/**
+ * Returns the JPEG at `mediaPath` as base64. If it must be downloaded and cannot be, rejects with
+ * `ApiError`.
+ */
 export async function readMediaBase64(mediaPath: string): Promise<string> {
   await downloadMedia(mediaPath);
   return getServices().files.readBase64(getMediaFileName(mediaPath));

@@ -2,7 +2,9 @@ import { getServices } from "@/services/services";
 
 import { getMediaFileName, useMissingMediaPaths } from "./mediaFiles";
 
-/** Returns the URI of the editor's image at `mediaPath`: the downloaded file, or else the server's. */
+/**
+ * Returns the URI of the editor's image at `mediaPath`: the downloaded file, or else the server's.
+ */
 export function useMediaUri(mediaPath: string | undefined): string | undefined {
   const missingPaths = useMissingMediaPaths(mediaPath === undefined ? [] : [mediaPath]);
   if (mediaPath === undefined) return undefined;

@@ -11,7 +11,9 @@ declare module "fastify" {
   }
 }
 
-/** An `onRequest` hook, so that a request without a valid token is refused before its body is read. */
+/**
+ * An `onRequest` hook, so that a request without a valid token is refused before its body is read.
+ */
 type RouteGuard = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
 function requireRole(database: Database, role: TokenRow["role"]): RouteGuard {

@@ -10,7 +10,10 @@ const EMAIL_ADDRESS = /[^\s@]+@[^\s@]+/g;
 
 export interface CsvFormat {
   fileName: string;
-  /** Excel reads a file as UTF-8 only if it starts with a byte-order mark; data pipelines expect none. */
+  /**
+   * Excel reads a file as UTF-8 only if it starts with a byte-order mark; data pipelines expect
+   * none.
+   */
   hasByteOrderMark: boolean;
   isIncluded: (report: CentreReport) => boolean;
   /** The value of each column, by its heading. */

@@ -81,8 +81,9 @@ async function* generateEntries(
       recordsCentreId: filter.recordsCentreId,
       ...photoKey,
     });
-    if (!jpeg)
+    if (!jpeg) {
       throw new Error(`Report ${photoKey.serverId} was revised during the export. Run it again.`);
+    }
     summary.photoCount += 1;
     yield { file: new ZipPassThrough(`photos/${fileName}`), chunks: [jpeg] };
   }

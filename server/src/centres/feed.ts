@@ -37,7 +37,7 @@ export function assignFeedPositions(
 ): Promise<number> {
   return runTransaction(database, async (transaction) => {
     await acquireTransactionLock(transaction, "reportFeed");
-    // Restoring a backup rewinds the sequence, but not the centres' cursors. The clock passes both.
+    // A restore rewinds the sequence below the centres' cursors, so raise it to the epoch microseconds.
     await transaction.execute(sql`
       select setval('feed_positions', greatest(
         nextval('feed_positions'), (extract(epoch from clock_timestamp()) * 1e6)::bigint

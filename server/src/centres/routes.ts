@@ -97,12 +97,13 @@ export const centreRoutes: RoutePlugin = async (server, { database, getNow }) =>
         serverId,
         photoId,
       });
-      if (!jpeg)
+      if (!jpeg) {
         throw new HttpError(
           404,
           "notFound",
           `The centre has no photo ${photoId} of report ${serverId}`,
         );
+      }
       return reply.type("image/jpeg").send(jpeg);
     },
   );

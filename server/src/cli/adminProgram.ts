@@ -115,8 +115,9 @@ export function createAdminProgram(runAction: ActionRunner): Command {
     .argument("<id>", "from list-tokens", parseTokenId)
     .action((tokenId: number) =>
       runAction(async (database) => {
-        if (!(await revokeToken(database, tokenId)))
+        if (!(await revokeToken(database, tokenId))) {
           throw new Error(`No token has the id ${tokenId}`);
+        }
         return `Revoked token ${tokenId}`;
       }),
     );

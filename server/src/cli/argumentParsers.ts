@@ -5,7 +5,9 @@ import { z } from "zod";
 
 import { parseDateCell } from "../csv/cellValues";
 
-/** Returns a commander parser that applies `schema`, and names `expectation` if the text fails it. */
+/**
+ * Returns a commander parser that applies `schema`, and names `expectation` if the text fails it.
+ */
 export function createArgumentParser<Value>(
   schema: z.ZodType<Value>,
   expectation: string,

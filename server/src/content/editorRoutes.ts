@@ -45,8 +45,9 @@ async function parseContent(database: Database, input: UnvalidatedContent): Prom
       Object.fromEntries(errors.map((issue) => [formatIssueLocation(issue), issue.message])),
     );
   }
-  if (isContentEmpty(content))
+  if (isContentEmpty(content)) {
     throw createValidationError({ content: "Expected at least one item" });
+  }
   return content;
 }
 

@@ -4,7 +4,10 @@ import { readEntries } from "./directory/readEntries";
 import { assertNoErrors, formatIssue } from "./validation/issues";
 import { validateContent } from "./validation/validateContent";
 
-/** Returns the content in `directory`, or throws an error that lists every fault by file, item and field. */
+/**
+ * Returns the content in `directory`, or throws an error that lists every fault by file, item and
+ * field.
+ */
 export async function loadContentDirectory(
   directory: string,
   onWarning?: (message: string) => void,

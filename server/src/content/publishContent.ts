@@ -48,7 +48,10 @@ async function storeChanges(
   }
 }
 
-/** Replaces the published content with `content`, which the caller has validated, in one transaction. */
+/**
+ * Replaces the published content with `content`, which the caller has validated, in one
+ * transaction.
+ */
 export function publishContent(
   database: Database,
   content: Content,

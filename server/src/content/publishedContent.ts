@@ -53,7 +53,10 @@ async function readUpdatedAtMs(database: Database): Promise<number> {
   return rows[0].max?.getTime() ?? 0;
 }
 
-/** Calls in one turn of the event loop share a query. It starts after them all, so none reads a stale value. */
+/**
+ * Calls in one turn of the event loop share a query. It starts after them all, so none reads a
+ * stale value.
+ */
 function scheduleUpdatedAtRead(database: Database): Promise<number> {
   const scheduledRead =
     scheduledReads.get(database) ??

@@ -4,7 +4,9 @@ import type { RoutePlugin } from "../http/routePlugin";
 import { contentResponseSchema, getContentBody } from "./contentResponse";
 import { getPublishedState } from "./publishedContent";
 
-/** Untyped, because the handler sends JSON text, which Fastify passes through without serializing. */
+/**
+ * Untyped, because the handler sends JSON text, which Fastify passes through without serializing.
+ */
 const RESPONSE_SCHEMAS: Record<number, z.ZodType> = { 200: contentResponseSchema };
 
 export const contentRoutes: RoutePlugin = async (server, { database }) => {

@@ -5,7 +5,9 @@ import { parse } from "date-fns/parse";
 import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
 
-/** Formats after separators are reduced to spaces. Numeric dates are British: the day comes first. */
+/**
+ * Formats after separators are reduced to spaces. Numeric dates are British: the day comes first.
+ */
 const DATE_FORMATS = ["d M yyyy", "yyyy M d", "d MMMM yyyy", "MMMM d yyyy"];
 /** date-fns reads "27" as the year 27. A two-digit year is ambiguous, so it is refused. */
 const MIN_YEAR = 1000;
@@ -37,7 +39,10 @@ export function parseDateCell(text: string): LocalDate | undefined {
   return undefined;
 }
 
-/** Parses a number with a decimal point or comma, and no thousands separator. Returns undefined for other text. */
+/**
+ * Parses a number with a decimal point or comma, and no thousands separator. Returns undefined for
+ * other text.
+ */
 export function parseDecimalCell(text: string): number | undefined {
   const normalizedText = text.replace("−", "-").replace(",", ".");
   return /^[+-]?\d*\.?\d+(?:e[+-]?\d+)?$/i.test(normalizedText)

@@ -1,4 +1,7 @@
-/** Reduces `name` to lower-case letters and digits without accents: `Milford Haven` matches `milford-haven`. */
+/**
+ * Reduces `name` to lower-case letters and digits without accents: `Milford Haven` matches
+ * `milford-haven`.
+ */
 export function normalizeName(name: string): string {
   return name
     .normalize("NFD")

@@ -8,7 +8,9 @@ import { normalizeName } from "./normalizeName";
 const DELIMITERS = [",", ";", "\t", "|"];
 /** Title rows and empty rows may precede the header, up to this row. */
 const MAX_HEADER_ROW_NUMBER = 30;
-/** The parser gets the file in slices of this size, so that rows are parsed as they are consumed. */
+/**
+ * The parser gets the file in slices of this size, so that rows are parsed as they are consumed.
+ */
 const SLICE_BYTES = 16 * 1024;
 
 /** A column's name, or its alternative names. Case, spaces and punctuation are ignored. */
@@ -63,7 +65,10 @@ async function* parseRecords(bytes: Uint8Array, options: Options): AsyncGenerato
   }
 }
 
-/** Returns the first row that has every required column under one of `DELIMITERS`, or else the closest. */
+/**
+ * Returns the first row that has every required column under one of `DELIMITERS`, or else the
+ * closest.
+ */
 async function findHeader(
   bytes: Uint8Array,
   requiredColumns: readonly RequiredColumn[],

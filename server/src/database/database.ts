@@ -29,7 +29,10 @@ export function openDatabase(
   return drizzle(pool, DRIZZLE_CONFIG);
 }
 
-/** Use instead of `database.transaction`, which never returns its connection to the pool if BEGIN fails. */
+/**
+ * Use instead of `database.transaction`, which never returns its connection to the pool if BEGIN
+ * fails.
+ */
 export async function runTransaction<Result>(
   database: Database,
   runQueries: (transaction: Transaction) => Promise<Result>,

@@ -4,7 +4,9 @@ import type { Transaction } from "./database";
 
 const ADVISORY_LOCK_KEYS = { migration: 1, contentPublish: 2, reportFeed: 3, recordsImport: 4 };
 
-/** Waits for the advisory lock `name`, across all instances, and holds it until `transaction` ends. */
+/**
+ * Waits for the advisory lock `name`, across all instances, and holds it until `transaction` ends.
+ */
 export async function acquireTransactionLock(
   transaction: Transaction,
   name: keyof typeof ADVISORY_LOCK_KEYS,

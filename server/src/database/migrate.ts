@@ -7,7 +7,9 @@ import { acquireTransactionLock } from "./locks";
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
 
-/** Applies pending migrations. drizzle takes no lock, so a second connection holds one meanwhile. */
+/**
+ * Applies pending migrations. drizzle takes no lock, so a second connection holds one meanwhile.
+ */
 export async function migrateDatabase(database: Database): Promise<void> {
   await runTransaction(database, async (transaction) => {
     await acquireTransactionLock(transaction, "migration");

@@ -42,7 +42,9 @@ class RequestLogController extends LogController {
   }
 }
 
-/** Logs the route pattern, because a URL may hold a position. The client's address is omitted too. */
+/**
+ * Logs the route pattern, because a URL may hold a position. The client's address is omitted too.
+ */
 function serializeRequest({ method, routeOptions }: FastifyRequest): {
   method: string;
   route?: string;
@@ -56,12 +58,20 @@ function serializeError(error: FastifyError): { type: string; message: string; s
   return { type: error.constructor.name, message: describeError(error), stack };
 }
 
+/**
+ * A plugin that logs a failed query uses the error's message, which ends with the SQL parameters.
+ */
+function serializeMessage(message: unknown): string {
+  return String(message).replace(/\nparams: .*/s, "");
+}
+
 /** Returns Fastify's options for writing JSON lines to `stream`, or for no log without one. */
 export function createLoggingOptions(
   stream: LogStream | undefined,
 ): Pick<FastifyServerOptions, "logger" | "logController"> {
+  const serializers = { req: serializeRequest, err: serializeError, msg: serializeMessage };
   return {
-    logger: stream && { stream, serializers: { req: serializeRequest, err: serializeError } },
+    logger: stream && { stream, serializers },
     logController: new RequestLogController(),
   };
 }

@@ -5,7 +5,10 @@ import type { z } from "zod";
 
 declare module "fastify" {
   interface FastifySchema {
-    /** Documents a body that the handler reads itself, such as CSV or multipart. It is not validated. */
+    /**
+     * Documents a body that the handler reads itself, such as CSV or multipart. It is not
+     * validated.
+     */
     rawBody?: z.ZodType;
   }
 }
@@ -16,7 +19,9 @@ function getSecurity(url: string): Record<string, string[]>[] {
   return [];
 }
 
-/** Adds what every route shares to its schema: the error body, and the token that its path needs. */
+/**
+ * Adds what every route shares to its schema: the error body, and the token that its path needs.
+ */
 const transformRoute: SwaggerTransform = (document) => {
   const { rawBody, body = rawBody, response, ...schema } = document.schema ?? {};
   return jsonSchemaTransform({

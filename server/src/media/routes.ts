@@ -57,8 +57,9 @@ export const mediaRoutes: RoutePlugin = async (server, { database }) => {
       },
     },
     async ({ body, query }, reply) => {
-      if (!Buffer.isBuffer(body))
+      if (!Buffer.isBuffer(body)) {
         throw createValidationError({ body: "Expected the bytes of an image" });
+      }
       return reply.code(201).send(await storeMedia(database, await encodeMedia(body, query.kind)));
     },
   );

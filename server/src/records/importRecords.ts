@@ -14,7 +14,9 @@ interface ImportSummary {
   scientificNames: Set<string>;
 }
 
-/** Yields the valid rows of `csv` in batches, then throws a `CsvError` that lists any invalid ones. */
+/**
+ * Yields the valid rows of `csv` in batches, then throws a `CsvError` that lists any invalid ones.
+ */
 async function* parseBatches(csv: Uint8Array, today: LocalDate): AsyncGenerator<ParsedRecord[]> {
   const rowNumbersById = new Map<string, number>();
   const errorMessages: string[] = [];

@@ -11,7 +11,9 @@ import { normalizeScientificName } from "./parseRecord";
 const MAX_RECORD_COUNT = 20;
 const NEIGHBOUR_OFFSETS_M = [-HECTAD_M, 0, HECTAD_M];
 
-/** Returns the 10 km square that holds `point` and those round it; none if `point` is off the grid. */
+/**
+ * Returns the 10 km square that holds `point` and those round it; none if `point` is off the grid.
+ */
 function getSurroundingHectads(point: LatLon): string[] {
   const origin = toGridPosition(point);
   if (!origin) return [];

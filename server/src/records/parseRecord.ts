@@ -51,8 +51,9 @@ function parseNumber(row: CsvRow, column: string): number {
 
 function parseEventDate(row: CsvRow, today: LocalDate): LocalDate {
   const date = parseDateCell(row.getCell("eventDate"));
-  if (date === undefined)
+  if (date === undefined) {
     throw new CellError(row, "eventDate", "one day, as yyyy-mm-dd or dd/mm/yyyy");
+  }
   if (date > today) throw new CellError(row, "eventDate", `a date no later than ${today}`);
   return date;
 }
@@ -106,7 +107,9 @@ function parsePosition(row: CsvRow): GridSquare {
   return { ...position, resolutionM: parseUncertaintyM(row) };
 }
 
-/** Converts a row of Darwin Core columns, keeping no position finer than 1 km. Throws `CellError`. */
+/**
+ * Converts a row of Darwin Core columns, keeping no position finer than 1 km. Throws `CellError`.
+ */
 export function parseRecord(row: CsvRow, today: LocalDate): ParsedRecord {
   const occurrenceId = parseText(row, "occurrenceID");
   const square = parsePosition(row);

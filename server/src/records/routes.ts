@@ -65,8 +65,9 @@ export const recordRoutes: RoutePlugin = async (server, { database, getNow }) =>
       };
       try {
         const { recordCount, scientificNames } = await importRecords(database, upload);
-        for (const { scientificName } of speciesById.values())
+        for (const { scientificName } of speciesById.values()) {
           scientificNames.delete(normalizeScientificName(scientificName));
+        }
         return { recordCount, unmatchedNames: [...scientificNames].sort() };
       } catch (error) {
         if (!(error instanceof CsvError)) throw error;

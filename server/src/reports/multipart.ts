@@ -41,7 +41,10 @@ async function readPart({ fieldname, file }: MultipartFile): Promise<Buffer> {
   return Buffer.concat(chunks);
 }
 
-/** Reads the multipart body of `request` into memory. Throws `HttpError` as soon as it passes a limit. */
+/**
+ * Reads the multipart body of `request` into memory. Throws `HttpError` as soon as it passes a
+ * limit.
+ */
 export async function readParts(request: FastifyRequest): Promise<Parts> {
   if (!request.isMultipart()) throw createMediaTypeError(request);
 

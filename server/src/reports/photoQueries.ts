@@ -16,7 +16,9 @@ interface CentrePhotoKey {
   photoId: string;
 }
 
-/** Returns the report's `photoIds`, locking its row if called in a transaction. Throws a 404 error. */
+/**
+ * Returns the report's `photoIds`, locking its row if called in a transaction. Throws a 404 error.
+ */
 export async function getDeclaredPhotoIds(
   database: Database | Transaction,
   serverId: string,
@@ -28,12 +30,16 @@ export async function getDeclaredPhotoIds(
         .where(eq(reports.serverId, serverId))
         .for("update")
     : [];
-  if (rows.length === 0)
+  if (rows.length === 0) {
     throw new HttpError(404, "notFound", `No report has the serverId ${serverId}`);
+  }
   return rows[0].photoIds;
 }
 
-/** Stores those of `photos` that are new, and if there are any, sends the report through the feed again. */
+/**
+ * Stores those of `photos` that are new, and if there are any, sends the report through the feed
+ * again.
+ */
 export async function savePhotos(
   database: Database,
   serverId: string,
@@ -71,7 +77,10 @@ export async function deleteUndeclaredPhotos(database: Database, serverId: strin
     );
 }
 
-/** Returns a photo's JPEG, or undefined if it does not exist or its report belongs to another centre. */
+/**
+ * Returns a photo's JPEG, or undefined if it does not exist or its report belongs to another
+ * centre.
+ */
 export async function findCentrePhoto(
   database: Database,
   { recordsCentreId, serverId, photoId }: CentrePhotoKey,

@@ -54,8 +54,9 @@ export const reportRoutes: RoutePlugin = async (server, { database, getNow }) =>
   server.post("/reports/:id/photos", { schema: uploadPhotosSchema }, async (request) => {
     const declaredPhotoIds = await getDeclaredPhotoIds(database, request.params.id);
     const parts = await readParts(request);
-    if (parts.size === 0)
+    if (parts.size === 0) {
       throw new HttpError(422, "validationFailed", "The body has no photo part");
+    }
 
     await savePhotos(database, request.params.id, await encodePhotos(parts, declaredPhotoIds));
     return { photoIds: [...parts.keys()] };

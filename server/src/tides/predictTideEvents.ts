@@ -18,7 +18,9 @@ function isEventInRange({ time }: TideEvent, { startMs, endMs }: TimeRange): boo
   return Date.parse(time) >= startMs && Date.parse(time) < endMs;
 }
 
-/** Returns the high and low waters of `station` in `range`, to the nearest minute and centimetre. */
+/**
+ * Returns the high and low waters of `station` in `range`, to the nearest minute and centimetre.
+ */
 export function predictTideEvents(
   portId: string,
   station: TideStation,

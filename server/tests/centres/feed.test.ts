@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
 import { sql } from "drizzle-orm";
-import { beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { beforeAll, beforeEach, describe, expect, it, vi } from "vitest";
 
 import { runTransaction } from "../../src/database/database";
+import { acquireTransactionLock } from "../../src/database/locks";
 import { reports } from "../../src/reports/tables";
 import { publishReportContent } from "../support/reportContent";
 import {
@@ -27,6 +28,13 @@ async function readFeed(query = {}, recordsCentreId = "wwbic") {
 
 function getServerIds(page) {
   return page.reports.map(({ serverId }) => serverId);
+}
+
+async function countLockWaiters() {
+  const { rowCount } = await api.database.execute(
+    sql`select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`,
+  );
+  return rowCount;
 }
 
 beforeAll(() => publishReportContent(api.database));
@@ -148,6 +156,18 @@ it("does not skip a report that commits after a later one was read", async () =>
   ]);
 });
 
+it("waits while another reader is assigning positions", async () => {
+  let pendingPage;
+
+  await runTransaction(api.database, async (transaction) => {
+    await acquireTransactionLock(transaction, "reportFeed");
+    pendingPage = readFeed();
+
+    await vi.waitFor(async () => expect(await countLockWaiters()).toBe(1), 10_000);
+  });
+  await pendingPage;
+});
+
 it("gives every report once to each of three readers that poll during submissions", async () => {
   let isSubmitting = true;
   async function pollFeed() {
@@ -164,8 +184,9 @@ it("gives every report once to each of three readers that poll during submission
 
   const readers = [pollFeed(), pollFeed(), pollFeed()];
   const serverIds = [];
-  while (serverIds.length < 40)
+  while (serverIds.length < 40) {
     serverIds.push(...(await Promise.all([submitReport(api.server), submitReport(api.server)])));
+  }
   isSubmitting = false;
 
   expect(await Promise.all(readers)).toEqual(Array(3).fill(serverIds.sort()));
@@ -187,6 +208,16 @@ it("does not repeat a report that is replayed", async () => {
   const { nextCursor } = await readFeed();
 
   await submitReport(api.server, { localId });
+
+  expect((await readFeed({ after: nextCursor })).reports).toEqual([]);
+});
+
+it("does not repeat a report whose photo is uploaded again", async () => {
+  const serverId = await submitReport(api.server, { photoIds: ["a"] });
+  await postPhotos(api.server, serverId, { a: await createJpeg() });
+  const { nextCursor } = await readFeed();
+
+  await postPhotos(api.server, serverId, { a: await createJpeg() });
 
   expect((await readFeed({ after: nextCursor })).reports).toEqual([]);
 });

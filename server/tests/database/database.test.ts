@@ -3,6 +3,7 @@ import { expect, it, onTestFinished, vi } from "vitest";
 
 import { createServer } from "../../src/createServer";
 import { runTransaction } from "../../src/database/database";
+import { describeError } from "../../src/describeError";
 import { reports } from "../../src/reports/tables";
 import {
   createTemporaryDatabase,
@@ -49,6 +50,12 @@ it("frees the pool slot of a connection that is lost inside a transaction", asyn
 
   await expect(transaction).rejects.toThrow();
   await vi.waitFor(() => expect(api.database.$client.totalCount).toBe(0));
+});
+
+it("describes a data exception without the value that PostgreSQL quotes", async () => {
+  const query = api.database.execute(sql`select ${"recorder@example.org"}::integer`);
+
+  expect(await query.catch(describeError)).toBe("data exception (SQLSTATE 22P02)");
 });
 
 it("migrates an empty database when four instances start at once", async () => {

@@ -98,8 +98,9 @@ describe("POST /reports", () => {
     async (revisions) => {
       const report = createReport();
 
-      for (const revision of revisions)
+      for (const revision of revisions) {
         await postReport(api.server, { ...report, revision, notes: `Edit ${revision}` });
+      }
 
       expect(await listReports()).toMatchObject([{ revision: 3, notes: "Edit 3" }]);
     },

@@ -52,7 +52,9 @@ export function createTideEvent(time, overrides = {}) {
   return { id: createTideEventId(event.portId, new Date(time)), ...event };
 }
 
-/** Returns a small, valid guide with one item in each file format. `overrides` replaces whole types. */
+/**
+ * Returns a small, valid guide with one item in each file format. `overrides` replaces whole types.
+ */
 export function createContent(overrides = {}) {
   const source = {
     species: [createSpecies()],

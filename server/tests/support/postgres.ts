@@ -12,7 +12,10 @@ export interface TemporaryDatabase {
   drop: () => Promise<void>;
 }
 
-/** Returns `DATABASE_URL`, or else `glannau_dev` on the local socket, where Debian asks for no password. */
+/**
+ * Returns `DATABASE_URL`, or else `glannau_dev` on the local socket, where Debian asks for no
+ * password.
+ */
 export function getDevDatabaseUrl(): string {
   const user = encodeURIComponent(userInfo().username);
   return (
@@ -26,7 +29,9 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
   return databaseUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
-/** Runs a statement in the `postgres` database of the development server, and returns its row count. */
+/**
+ * Runs a statement in the `postgres` database of the development server, and returns its row count.
+ */
 export async function runMaintenanceQuery(
   statement: string,
   values: unknown[] = [],

@@ -12,7 +12,10 @@ export interface ServerProcess {
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
 
-/** Starts the server at `entryPath` in its own process, on a free loopback port, with no effective rate limit. */
+/**
+ * Starts the server at `entryPath` in its own process, on a free loopback port, with no effective
+ * rate limit.
+ */
 export async function startServerProcess(
   databaseUrl: string,
   entryPath = MAIN_PATH,

@@ -39,10 +39,11 @@ function DownloadControls(): ReactElement {
       </>
     );
   }
-  if (!isOnline)
+  if (!isOnline) {
     return (
       <Banner icon="cloud-off-outline" tone="neutral" message={t("content.download.offline")} />
     );
+  }
 
   const hasFailed = status === "failed";
   return (

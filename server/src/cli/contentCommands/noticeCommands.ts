@@ -53,8 +53,9 @@ export function createPostNoticeCommand(): Command {
         zoneId: zone,
         expiresAt: until.toISOString(),
       });
-      for (const { path, message } of findMissingTranslations(notice))
+      for (const { path, message } of findMissingTranslations(notice)) {
         printWarning(`${path.join(".")}: ${message}`);
+      }
       console.log(`Posted ${formatNotice(notice)}`);
     });
 }

@@ -85,7 +85,9 @@ async function listFilePaths(directory: string, type: ContentType): Promise<stri
     .sort();
 }
 
-/** Returns an entry for each item in the content `directory`, and for each file that cannot be read. */
+/**
+ * Returns an entry for each item in the content `directory`, and for each file that cannot be read.
+ */
 export async function readEntries(directory: string): Promise<ContentEntry[]> {
   if (!existsSync(directory)) throw new Error(`The directory ${directory} does not exist`);
 

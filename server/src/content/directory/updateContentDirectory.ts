@@ -8,7 +8,9 @@ import { writeChanges } from "./writeChanges";
 
 type Replacements = Partial<UnvalidatedContent>;
 
-/** Replaces the types that `getReplacements` returns. Nothing is written unless the result is valid. */
+/**
+ * Replaces the types that `getReplacements` returns. Nothing is written unless the result is valid.
+ */
 export async function updateContentDirectory(
   directory: string,
   getReplacements: (content: Content) => Replacements | Promise<Replacements>,

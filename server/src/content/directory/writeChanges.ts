@@ -45,7 +45,9 @@ function formatItemFiles({ type, id, item }: ContentChange): Map<string, string>
   );
 }
 
-/** Applies `changes` to `directory`, which holds `content`. The files of other items are untouched. */
+/**
+ * Applies `changes` to `directory`, which holds `content`. The files of other items are untouched.
+ */
 export async function writeChanges(
   directory: string,
   content: Content,

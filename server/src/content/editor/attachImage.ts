@@ -46,8 +46,9 @@ export function attachImage(
   const { type, id } = upload.target;
   return updateContentDirectory(directory, async (content) => {
     const items: ItemWithImages[] = content[type];
-    if (!items.some((item) => item.id === id))
+    if (!items.some((item) => item.id === id)) {
       throw new Error(`No item in ${type} has the id "${id}"`);
+    }
 
     const { path } = await client.uploadMedia(
       type === "scenes" ? "panorama" : "photo",

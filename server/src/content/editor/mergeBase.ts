@@ -68,7 +68,10 @@ export function writeMergeBase(directory: string, server: ServerContent): Promis
   );
 }
 
-/** Compares `local`, the content of `directory`, with `server`. Without a merge base, both sides count as changed. */
+/**
+ * Compares `local`, the content of `directory`, with `server`. Without a merge base, both sides
+ * count as changed.
+ */
 export async function compareWithServer(
   directory: string,
   local: Content,

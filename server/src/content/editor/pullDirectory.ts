@@ -12,7 +12,9 @@ export const CONFLICT_SIDES = ["local", "server"] as const;
 
 /** The options of the pull command. */
 export interface PullOptions {
-  /** The version to keep of an item that both sides have changed. Without it, the pull is refused. */
+  /**
+   * The version to keep of an item that both sides have changed. Without it, the pull is refused.
+   */
   prefer?: (typeof CONFLICT_SIDES)[number];
 }
 
@@ -23,8 +25,9 @@ export async function pullDirectory(
   { prefer }: PullOptions,
 ): Promise<{ changes: ContentChange[]; unpublishedCount: number }> {
   const server = await client.getContent();
-  if (server.publicationTimes.length === 0)
+  if (server.publicationTimes.length === 0) {
     throw new Error("Nothing has been published on this server");
+  }
 
   await mkdir(directory, { recursive: true });
   const local = await loadContentDirectory(directory);

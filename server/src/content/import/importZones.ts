@@ -30,7 +30,10 @@ function createPolygon(parts: Coordinate[][][]): unknown {
   return rewind(geometry);
 }
 
-/** Returns the non-empty attributes that name a zone field, such as `NAME_EN`, under that field's name. */
+/**
+ * Returns the non-empty attributes that name a zone field, such as `NAME_EN`, under that field's
+ * name.
+ */
 function getZoneFields(attributes: JsonObject): JsonObject {
   const fields: JsonObject = {};
   for (const [name, attribute] of Object.entries(attributes)) {
@@ -38,8 +41,9 @@ function getZoneFields(attributes: JsonObject): JsonObject {
     const value = typeof attribute === "string" ? attribute.trim() : (attribute ?? "");
     if (field !== undefined && value !== "") fields[field] = value;
   }
-  if (typeof fields.speciesIds === "string")
+  if (typeof fields.speciesIds === "string") {
     fields.speciesIds = fields.speciesIds.split(/[\s,;]+/).filter(Boolean);
+  }
   return fields;
 }
 
@@ -64,7 +68,10 @@ function toZoneUpdates(features: ZoneFeature[]): ZoneUpdate[] {
   });
 }
 
-/** Returns `zones`, unvalidated, with the features of `geoJson` applied. A zone keeps the fields that its feature lacks. */
+/**
+ * Returns `zones`, unvalidated, with the features of `geoJson` applied. A zone keeps the fields
+ * that its feature lacks.
+ */
 export function importZones(
   zones: Zone[],
   geoJson: unknown,
@@ -78,7 +85,8 @@ export function importZones(
     id === undefined
       ? toZoneUpdates(features)
       : [{ id, polygon: createPolygon(features.flatMap(({ parts }) => parts)) }];
-  for (const update of updates)
+  for (const update of updates) {
     zonesById.set(update.id, { ...zonesById.get(update.id), ...update });
+  }
   return [...zonesById.values()];
 }

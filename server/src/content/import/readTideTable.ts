@@ -24,7 +24,10 @@ const HEIGHT_COLUMNS = ["height", "height (m)", "height (metres)"];
 const HIGH_TIDE_NAME = /^(h|hw|high|highwater|hightide|penllanw|llanw)$/;
 const LOW_TIDE_NAME = /^(l|lw|low|lowwater|lowtide|distyll|trai)$/;
 
-/** A port has a tide about every 6 h 12 min, so a longer interval than this means a missing or misdated row. */
+/**
+ * A port has a tide about every 6 h 12 min, so a longer interval than this means a missing or
+ * misdated row.
+ */
 const MAX_TIDE_INTERVAL_MS = 9 * HOUR_MS;
 
 /** The options of the import-tides command. */
@@ -99,7 +102,10 @@ function parseRow(
   };
 }
 
-/** Refuses two rows for one tide, and gaps, which month-first dates cause. `rows` are in order of port and time. */
+/**
+ * Refuses two rows for one tide, and gaps, which month-first dates cause. `rows` are sorted by port
+ * and time.
+ */
 function checkIntervals(rows: TideRow[], { allowGaps }: TideImportOptions): void {
   for (let index = 1; index < rows.length; index += 1) {
     const [previous, next] = [rows[index - 1], rows[index]];
@@ -121,7 +127,10 @@ function checkIntervals(rows: TideRow[], { allowGaps }: TideImportOptions): void
   }
 }
 
-/** Reads a CSV tide table with one high or low water a row. Throws `CsvError` at the first invalid row. */
+/**
+ * Reads a CSV tide table with one high or low water a row. Throws `CsvError` at the first invalid
+ * row.
+ */
 export async function readTideTable(
   bytes: Uint8Array,
   ports: TidePort[],

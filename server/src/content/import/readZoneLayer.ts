@@ -77,7 +77,10 @@ function parseLayer(geoJson: unknown): z.infer<typeof layerSchema> {
   throw new Error(`${formatJsonPath(path)}: ${message}`);
 }
 
-/** Reads the polygons of a GeoJSON layer. `crs` overrides the coordinate system that the layer declares. */
+/**
+ * Reads the polygons of a GeoJSON layer. `crs` overrides the coordinate system that the layer
+ * declares.
+ */
 export function readZoneLayer(geoJson: unknown, crs?: CoordinateSystem): ZoneFeature[] {
   const layer = parseLayer(geoJson);
   const system = crs ?? parseCoordinateSystem(layer.crs?.properties.name ?? "EPSG:4326");

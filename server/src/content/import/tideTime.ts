@@ -18,7 +18,9 @@ const UTC_OFFSETS = new Map([
   ["BST", "+01:00"],
 ]);
 const CLOCK_FORMATS = ["H:mm", "H:mm:ss", "H:mm:ss.SSS", "h:mma", "h:mm:ssa", "HHmm"];
-/** A day without a clock change, on which date-fns parses a time of day in the system's time zone. */
+/**
+ * A day without a clock change, on which date-fns parses a time of day in the system's time zone.
+ */
 const REFERENCE_DATE = new Date(2001, 0, 15);
 
 /** An optional date, a time of day such as `06:45`, `6:45 pm` or `0645`, and an optional zone. */
@@ -55,7 +57,9 @@ function resolveLocalTime(date: LocalDate, clockTime: string): Date {
   return instant;
 }
 
-/** Returns the instant that `cells` give, to the minute. `defaultZone` applies if they name no zone. */
+/**
+ * Returns the instant that `cells` give, to the minute. `defaultZone` applies if they name no zone.
+ */
 export function parseTideTime(cells: TideTimeCells, defaultZone: TimeZone | undefined): Date {
   const {
     dateText = "",
@@ -63,8 +67,9 @@ export function parseTideTime(cells: TideTimeCells, defaultZone: TimeZone | unde
     zoneText = "",
   } = TIME_CELL.exec(cells.time.replace(/\s+/g, " "))?.groups ?? {};
   const clockTime = parseClockTime(clockText);
-  if (clockTime === undefined)
+  if (clockTime === undefined) {
     throw new Error(`Expected a time such as 06:45, received "${cells.time}"`);
+  }
 
   const date = parseDateCell(dateText || cells.date);
   if (date === undefined) {
@@ -82,7 +87,8 @@ export function parseTideTime(cells: TideTimeCells, defaultZone: TimeZone | unde
   if (zone === "LOCAL") return resolveLocalTime(date, clockTime);
 
   const offset = /^[+-]\d\d(:?[0-5]\d)?$/.test(zone) ? zone : UTC_OFFSETS.get(zone);
-  if (offset === undefined)
+  if (offset === undefined) {
     throw new Error(`Expected the time zone UTC, GMT or BST, received "${zone}"`);
+  }
   return parseISO(`${date}T${clockTime}${offset}`);
 }

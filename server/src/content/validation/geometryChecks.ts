@@ -10,7 +10,9 @@ import type { FieldIssue } from "./issues";
 const MAX_OFFSHORE_DISTANCE_M = 150_000;
 const CONTENT_BOUNDS = padBounds(WALES_BOUNDS, MAX_OFFSHORE_DISTANCE_M);
 
-/** Phones draw every vertex, and the time of the self-intersection test is quadratic in this count. */
+/**
+ * Phones draw every vertex, and the time of the self-intersection test is quadratic in this count.
+ */
 const MAX_VERTEX_COUNT = 10_000;
 
 function areCoordinatesEqual(first: Coordinate, second: Coordinate): boolean {
@@ -47,8 +49,9 @@ function findPolygonError(geometry: PolygonGeometry): string | undefined {
     if (!areCoordinatesEqual(ring[0], ring[ring.length - 1])) {
       return `The polygon is not closed: the ring that starts at ${start} must end there`;
     }
-    if (ring.length < 4)
+    if (ring.length < 4) {
       return `The ring that starts at ${start} has fewer than 3 distinct vertices`;
+    }
   }
 
   const crossing = parts

@@ -38,6 +38,7 @@ export function formatErrorList(heading: string, lines: string[]): string {
 
 export function assertNoErrors(issues: ContentIssue[]): void {
   const errors = issues.filter((issue) => !issue.isWarning);
-  if (errors.length > 0)
+  if (errors.length > 0) {
     throw new Error(formatErrorList("The content is not valid:", errors.map(formatIssue)));
+  }
 }

@@ -88,8 +88,9 @@ function validateEntry(
   if (readError !== undefined) return { issues: [{ path: [], message: readError }] };
 
   const result = contentSchemas[type].safeParse(data);
-  if (!result.success)
+  if (!result.success) {
     return { issues: result.error.issues.map(({ path, message }) => ({ path, message })) };
+  }
   return {
     item: result.data,
     issues: [...findUnknownFields(data, result.data), ...checkItem(result.data, idsByType)],
