@@ -125,7 +125,7 @@ defineScreen("report-form-gps-timeout", {
 defineScreen("report-form-low-accuracy", {
   ...SEAL_FORM,
   device: { position: { ...SEAL_FORM.device.position, accuracyM: 1400 } },
-  prepare: (page, t) => page.getByText(t("reports.location.chooseOnMap")).scrollIntoViewIfNeeded(),
+  prepare: (page, t) => page.getByText(t("reports.location.lowAccuracy")).scrollIntoViewIfNeeded(),
 });
 defineScreen("report-form-archaeology", {
   ...SITE_FORM,

@@ -163,10 +163,13 @@ test("Welsh at 200% on a 320×568 screen reaches each choice, the consent and Su
   await expect(controls).toHaveCount(11);
 
   for (const control of await controls.all()) {
-    await control.evaluate((element) =>
-      element.scrollIntoView({ block: "center", inline: "center" }),
-    );
-    await expect(control).toBeInViewport({ ratio: 0.99 });
+    // Retried, because the chip row's animated scroll to its selected chip offsets this one.
+    await expect(async () => {
+      await control.evaluate((element) =>
+        element.scrollIntoView({ block: "center", inline: "center" }),
+      );
+      await expect(control).toBeInViewport({ ratio: 0.99, timeout: 1000 });
+    }).toPass();
     expect(await control.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
   }
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { Keyboard, Modal } from "react-native";
+import { DeviceEventEmitter, Keyboard, Modal, Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { loadReports } from "@/reports/reportLifecycle";
@@ -226,6 +226,27 @@ it("keeps an edit of a Queued report open if the user declines to discard it", a
 
   expect(screen.getByDisplayValue("Half ty")).toBeOnTheScreen();
   expect(getReports()).toMatchObject([{ status: "queued", notes: "" }]);
+});
+
+if (Platform.OS === "android") {
+  it("asks before the back button discards an edit", async () => {
+    services.dialogs.requestConfirmation.mockResolvedValue(false);
+    await openStoredReport("/report/new?localId=a");
+    await typeText("Notes", "Half ty");
+
+    await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+
+    expect(services.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+    expect(screen.getByDisplayValue("Half ty")).toBeOnTheScreen();
+  });
+}
+
+it("does not send a Queued report while its form is open", async () => {
+  await openStoredReport("/report/new?localId=a");
+
+  await act(async () => services.network.setConnected(true));
+
+  expect(getReports()).toMatchObject([{ status: "queued", attemptCount: 0 }]);
 });
 
 it("offers a library photo's capture time as the time of the report", async () => {
