@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { StatusBarScrim } from "./StatusBarScrim";
 import { createThemedStyles } from "./theme";
 
 interface PictureScrollViewProps {
@@ -16,7 +17,7 @@ interface PictureScrollViewProps {
   collapsedHeader?: ReactNode;
 }
 
-/** A scroll view that starts with a pale picture behind the status bar. */
+/** A scroll view that starts with a picture behind the status bar. */
 export function PictureScrollView({
   children,
   collapseOffset,
@@ -31,6 +32,7 @@ export function PictureScrollView({
     <View style={styles.container}>
       {isFocused && !isCollapsed && <StatusBar style="dark" />}
       <View style={[styles.topBar, isCollapsed && styles.opaque, { paddingTop: insets.top }]}>
+        {!isCollapsed && <StatusBarScrim />}
         {isCollapsed ? collapsedHeader : overlay}
       </View>
       <ScrollView
