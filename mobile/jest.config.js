@@ -3,7 +3,7 @@ const TRANSFORMED_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
   "@?expo",
-  "@formatjs",
+  "geodesy",
   "@shopify/flash-list",
   "standard-navigation",
   "flatbush",

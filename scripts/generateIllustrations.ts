@@ -10,12 +10,20 @@ const SOURCE_DIRECTORY = "content/illustrations";
 const OUTPUT_DIRECTORY = "mobile/assets/illustrations";
 const HASHES_PATH = path.join(OUTPUT_DIRECTORY, "source-hashes.json");
 const MODULE_PATH = "mobile/src/content/illustrations.generated.ts";
-const WEBP_QUALITY = 84;
+const WEBP_QUALITY = 80;
 
 type HashesById = Record<string, string>;
 
 function getOutputPath(id: string): string {
   return path.join(OUTPUT_DIRECTORY, `${id}.webp`);
+}
+
+async function renderIllustration(id: string, source: Buffer): Promise<void> {
+  await writeFile(
+    getOutputPath(id),
+    await sharp(source).webp({ quality: WEBP_QUALITY }).toBuffer(),
+  );
+  console.log(`Rendered ${id}`);
 }
 
 function createModuleSource(ids: string[]): string {
@@ -36,6 +44,7 @@ function createModuleSource(ids: string[]): string {
 
 const previousHashes = JSON.parse(await readFile(HASHES_PATH, "utf8")) as HashesById;
 const hashes: HashesById = {};
+const changedSources = new Map<string, Buffer>();
 const fileNames = await readdir(SOURCE_DIRECTORY, { recursive: true });
 
 for (const fileName of fileNames.filter((name) => name.endsWith(".svg")).sort()) {
@@ -43,15 +52,10 @@ for (const fileName of fileNames.filter((name) => name.endsWith(".svg")).sort())
   const source = await readFile(path.join(SOURCE_DIRECTORY, fileName));
   if (id in hashes) throw new Error(`Illustration id "${id}" is used by two files`);
   hashes[id] = createHash("sha256").update(source).digest("hex");
-  if (hashes[id] === previousHashes[id]) continue;
-
-  await writeFile(
-    getOutputPath(id),
-    await sharp(source).webp({ quality: WEBP_QUALITY }).toBuffer(),
-  );
-  console.log(`Rendered ${id}`);
+  if (hashes[id] !== previousHashes[id]) changedSources.set(id, source);
 }
 
+await Promise.all([...changedSources].map(([id, source]) => renderIllustration(id, source)));
 for (const id of Object.keys(previousHashes)) {
   if (!(id in hashes)) await rm(getOutputPath(id));
 }

@@ -9,7 +9,7 @@ import {
   PLACE_MARKER_STYLES,
 } from "../../mobile/src/basemap/markerStyle";
 import type { Theme } from "../../mobile/src/ui/themeColors";
-import { SEAL_GLYPH_PATH, ZONE_GLYPH_NAMES } from "../../mobile/src/zones/sealGlyph";
+import { SEAL_GLYPH_PATH, ZONE_GLYPH_NAMES } from "../../mobile/src/zones/zoneGlyphs";
 import { createTextElement, type Font, FONTS } from "./fonts";
 
 const require = createRequire(new URL("../../mobile/", import.meta.url));

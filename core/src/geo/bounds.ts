@@ -34,7 +34,7 @@ export function getBoundsCenter({ west, south, east, north }: Bounds): LatLon {
 }
 
 /** Returns `bounds` grown by `paddingM` on each side. */
-export function padBounds(bounds: Bounds, paddingM: number): Bounds {
+export function expandBounds(bounds: Bounds, paddingM: number): Bounds {
   const latPadding = paddingM / METRES_PER_LAT_DEGREE;
   const lonPadding = paddingM / getMetresPerLonDegree(getBoundsCenter(bounds).lat);
   return {
@@ -47,7 +47,7 @@ export function padBounds(bounds: Bounds, paddingM: number): Bounds {
 
 /** Returns the bounding box of the circle of `radiusM` round a point. */
 export function getBoundsAround({ lat, lon }: LatLon, radiusM: number): Bounds {
-  return padBounds({ west: lon, south: lat, east: lon, north: lat }, radiusM);
+  return expandBounds({ west: lon, south: lat, east: lon, north: lat }, radiusM);
 }
 
 export function isPointInBounds({ lat, lon }: LatLon, bounds: Bounds): boolean {

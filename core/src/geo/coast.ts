@@ -1,4 +1,4 @@
-import { isPointInBounds, padBounds, WALES_BOUNDS } from "./bounds";
+import { isPointInBounds, expandBounds, WALES_BOUNDS } from "./bounds";
 import shoreline from "./generated/shoreline.json" with { type: "json" };
 import type { LatLon } from "./geometry";
 import { hasPointWithin } from "./pointIndex";
@@ -7,7 +7,7 @@ import { hasPointWithin } from "./pointIndex";
 export const COAST_LIMIT_M = 20_000;
 
 /** Twice the limit, because the Smalls lie 8 km outside `WALES_BOUNDS`. */
-const SEARCH_BOUNDS = padBounds(WALES_BOUNDS, 2 * COAST_LIMIT_M);
+const SEARCH_BOUNDS = expandBounds(WALES_BOUNDS, 2 * COAST_LIMIT_M);
 
 let shorelinePoints: LatLon[] | undefined;
 

@@ -1,4 +1,4 @@
-import proj4, { type Converter } from "proj4";
+import OsGridRef, { LatLon as GeodeticPoint } from "geodesy/osgridref.js";
 
 import { isPointInBounds } from "./bounds";
 import type { Bounds, LatLon } from "./geometry";
@@ -33,35 +33,24 @@ const BLOCK_SIZE = 5;
 /** The grid's origin, square SV, counted in 100 km squares from the south-west of square VV. */
 const ORIGIN = { column: 10, row: 5 };
 
-/** Encloses the grid. Far outside it, the transverse Mercator series diverges. */
-const PROJECTION_BOUNDS: Bounds = { west: -10, south: 49, east: 4, north: 62 };
-
-/** EPSG:27700 with the Ordnance Survey's Helmert shift from OSGB36, good to about 2 m. */
-const GRID_DEFINITION =
-  "+proj=tmerc +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000 +ellps=airy " +
-  "+towgs84=446.448,-125.157,542.06,0.1502,0.247,0.8421,-20.4894 +units=m";
-
-let converter: Converter | undefined;
-
-function getConverter(): Converter {
-  converter ??= proj4("WGS84", GRID_DEFINITION);
-  return converter;
-}
+/** Covers mainland Britain and lies wholly on the grid, outside which geodesy throws. */
+const PROJECTION_BOUNDS: Bounds = { west: -7.5, south: 49.95, east: 2, north: 61 };
 
 function isOnGrid({ eastingM, northingM }: GridPosition): boolean {
   return eastingM >= 0 && eastingM < GRID_WIDTH_M && northingM >= 0 && northingM < GRID_HEIGHT_M;
 }
 
-/** Converts a WGS84 `point`. Returns undefined if it is off the grid. */
+/** Converts a WGS84 `point`. Returns undefined outside `PROJECTION_BOUNDS`. */
 export function toGridPosition(point: LatLon): GridPosition | undefined {
   if (!isPointInBounds(point, PROJECTION_BOUNDS)) return undefined;
 
-  const [eastingM, northingM] = getConverter().forward([point.lon, point.lat]);
-  return isOnGrid({ eastingM, northingM }) ? { eastingM, northingM } : undefined;
+  const { easting, northing } = new GeodeticPoint(point.lat, point.lon).toOsGrid();
+  return { eastingM: easting, northingM: northing };
 }
 
+/** Converts to WGS84. Throws a RangeError if the position is off the grid. */
 export function fromGridPosition({ eastingM, northingM }: GridPosition): LatLon {
-  const [lon, lat] = getConverter().inverse([eastingM, northingM]);
+  const { lat, lon } = new OsGridRef(eastingM, northingM).toLatLon();
   return { lat, lon };
 }
 

@@ -3,7 +3,7 @@ import type { LatLon } from "@glannau/core/geo/geometry";
 import type { ImageMarker, MapMarker } from "@/services/mapView";
 import type { Theme } from "@/ui/themeColors";
 
-import { MARKER_IMAGES } from "./generated/markerImages";
+import { MARKER_ASSETS } from "./generated/markerImages";
 import { getNumberImageName, MARKER_SIZE_PT } from "./markerStyle";
 
 export interface UserPosition {
@@ -21,7 +21,7 @@ export function toImageMarker(
     id,
     point,
     label,
-    image: MARKER_IMAGES[scheme][imageName],
+    image: MARKER_ASSETS[scheme][imageName],
     sizePt: MARKER_SIZE_PT,
     zIndex: 1,
   };
@@ -36,7 +36,7 @@ export function createUserMarker(
     id: "user-position",
     point,
     label,
-    image: MARKER_IMAGES[scheme][headingDeg === undefined ? "position" : "heading"],
+    image: MARKER_ASSETS[scheme][headingDeg === undefined ? "position" : "heading"],
     sizePt: MARKER_SIZE_PT,
     rotationDeg: headingDeg,
     // The dot lies under other markers, so that it never blocks a tap on one.

@@ -1,9 +1,8 @@
-import { onForeground } from "@/services/appState";
+import { isAppInBackground, onForeground } from "@/services/appState";
 import type { Fix } from "@/services/location";
 import { getServices } from "@/services/services";
 import type { Unsubscribe } from "@/services/subscription";
 
-import { isAppInBackground } from "./isAppInBackground";
 import {
   getLocationPermission,
   isLocationAvailable,

@@ -9,3 +9,8 @@ export function onForeground(listener: () => void): Unsubscribe {
   });
   return () => subscription.remove();
 }
+
+/** Mounted screens do not imply the foreground: iOS also mounts them when it runs a background task. */
+export function isAppInBackground(): boolean {
+  return AppState.currentState === "background";
+}

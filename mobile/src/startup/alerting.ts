@@ -16,7 +16,6 @@ import {
 } from "@/alerts/notificationAccess";
 import { loadVisits, resetVisits } from "@/alerts/visitStore";
 import { i18n } from "@/i18n/i18n";
-import { isAppInBackground } from "@/location/isAppInBackground";
 import {
   getLatestFix,
   getLocationPermission,
@@ -35,7 +34,7 @@ import {
   resetNotices,
   syncNotices,
 } from "@/notices/noticeStore";
-import { onForeground } from "@/services/appState";
+import { isAppInBackground, onForeground } from "@/services/appState";
 import { getServices } from "@/services/services";
 import type { Unsubscribe } from "@/services/subscription";
 import { endExpiredTrip, endTrip, loadTrip, restoreTrip } from "@/trips/tripStore";

@@ -25,7 +25,7 @@ interface Segment {
   distanceM: number;
 }
 
-export function projectPosition({ lat, lon }: LatLon, viewpoint: LatLon): Point {
+export function toGroundPoint({ lat, lon }: LatLon, viewpoint: LatLon): Point {
   return {
     x: (lon - viewpoint.lon) * getMetresPerLonDegree(viewpoint.lat) * MAP_SCALE,
     y: (lat - viewpoint.lat) * METRES_PER_LAT_DEGREE * MAP_SCALE,
@@ -76,7 +76,7 @@ export function createShoreDistanceGrid(viewpoint: LatLon): PolarGrid {
   const rings = getPolygonParts(readLand()).map(([outerRing]) => enlargeBardsey(outerRing));
   const isViewpointOnLand = rings.some((ring) => isPointInRing(viewpoint, ring));
   const segments = rings
-    .map((ring) => ring.map((coordinate) => projectPosition(toLatLon(coordinate), viewpoint)))
+    .map((ring) => ring.map((coordinate) => toGroundPoint(toLatLon(coordinate), viewpoint)))
     .flatMap((points) =>
       points.slice(1).map((end, index) => ({
         start: points[index],

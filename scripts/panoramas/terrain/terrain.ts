@@ -16,7 +16,7 @@ import { getCellNoise, getFractalNoise, getNoise } from "../noise";
 import type { Circle, SceneDesign } from "../scenes/sceneDesign";
 import { HILLS } from "./hills";
 import { PolarGrid, toGridPosition } from "./polarGrid";
-import { createShoreDistanceGrid, MAP_SCALE, projectPosition } from "./shoreline";
+import { createShoreDistanceGrid, MAP_SCALE, toGroundPoint } from "./shoreline";
 
 const RAY_COUNT = 1536;
 export const RING_COUNT = 1100;
@@ -71,7 +71,7 @@ function createShoreGrid(design: SceneDesign, beachWeights: PolarGrid): PolarGri
 
 /** Returns a function that gives the height that the land would have without a coast. */
 function createInlandHeightField({ viewpoint }: SceneDesign): (point: Point) => number {
-  const centers = HILLS.map((hill) => projectPosition(hill, viewpoint));
+  const centers = HILLS.map((hill) => toGroundPoint(hill, viewpoint));
   const hillHeightsM = new PolarGrid(900, 500, (point) => {
     const distanceM = getLength(point.x, point.y);
     const warpSizeM = 120 + distanceM * 0.03;

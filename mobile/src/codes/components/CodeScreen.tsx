@@ -7,7 +7,7 @@ import { ContentText } from "@/content/components/ContentText";
 import { useContentItem } from "@/content/contentStore";
 import { useContentText } from "@/content/useContentText";
 import { DetailScreen } from "@/ui/DetailScreen";
-import { MarkdownView } from "@/ui/MarkdownView";
+import { MarkdownText } from "@/ui/MarkdownText";
 import { NotFoundScreen } from "@/ui/NotFoundScreen";
 import { Section } from "@/ui/Section";
 import { PrincipleList } from "@/zones/components/PrincipleList";
@@ -48,7 +48,7 @@ export function CodeScreen({ codeId }: { codeId: string }): ReactElement {
         </Section>
       )}
       <DisturbanceSigns signs={code.disturbanceSigns} />
-      <MarkdownView markdown={getText(code, "body")} />
+      <MarkdownText markdown={getText(code, "body")} />
       <RelatedZones code={code} />
       <WhoToCallLink />
     </DetailScreen>

@@ -1,5 +1,5 @@
 import type { Zone } from "@glannau/core/content/zone";
-import { padBounds } from "@glannau/core/geo/bounds";
+import { expandBounds } from "@glannau/core/geo/bounds";
 import type { LatLon } from "@glannau/core/geo/geometry";
 import { router } from "expo-router";
 import { type ReactElement, type RefObject, useEffect, useEffectEvent, useState } from "react";
@@ -55,7 +55,7 @@ export function LayeredMap({
 
   const fitZone = useEffectEvent((zone: Zone) => {
     centering.cancelCentering();
-    const bounds = padBounds(getZoneGeometry(zone).bounds, ZONE_MARGIN_M);
+    const bounds = expandBounds(getZoneGeometry(zone).bounds, ZONE_MARGIN_M);
     mapRef.current?.fitBounds(bounds, { bottom: padding.bottom + SHEET_CLEARANCE_PT });
   });
   useEffect(() => {

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { CoastPicture } from "@/content/components/CoastPicture";
 import { AppText } from "@/ui/AppText";
 import { DetailScreen } from "@/ui/DetailScreen";
-import { MarkdownView } from "@/ui/MarkdownView";
+import { MarkdownText } from "@/ui/MarkdownText";
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function AboutScreen(): ReactElement {
           {t("about.version", { version: Constants.expoConfig?.version })}
         </AppText>
       </View>
-      <MarkdownView markdown={t("about.body")} />
+      <MarkdownText markdown={t("about.body")} />
     </DetailScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { Site } from "@glannau/core/content/site";
-import { getPointsBounds, padBounds } from "@glannau/core/geo/bounds";
+import { getPointsBounds, expandBounds } from "@glannau/core/geo/bounds";
 import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -27,7 +27,7 @@ export function SiteMap({ sites, bottomInset }: SiteMapProps): ReactElement {
   const getText = useContentText();
   const fix = useLatestFix();
   const mapRef = useRef<CoastMapHandle>(null);
-  const bounds = padBounds(getPointsBounds(sites), BOUNDS_PADDING_M);
+  const bounds = expandBounds(getPointsBounds(sites), BOUNDS_PADDING_M);
   const { west, south, east, north } = bounds;
 
   useEffect(() => {

@@ -8,7 +8,7 @@ import { StyleSheet } from "react-native";
 import { CoastMap } from "@/basemap/components/CoastMap";
 import type { CoastMapHandle } from "@/basemap/hooks/useMapCamera";
 import { useContent } from "@/content/contentStore";
-import { isAppInBackground } from "@/location/isAppInBackground";
+import { isAppInBackground } from "@/services/appState";
 import type { MapLine, MapMarker } from "@/services/mapView";
 import { IconButton } from "@/ui/IconButton";
 import { navigateBack } from "@/ui/navigateBack";

@@ -6,7 +6,7 @@ import Svg, { Path } from "react-native-svg";
 import { Icon } from "@/ui/Icon";
 import { radii, useTheme } from "@/ui/theme";
 
-import { SEAL_GLYPH_PATH, ZONE_GLYPH_NAMES } from "../sealGlyph";
+import { SEAL_GLYPH_PATH, ZONE_GLYPH_NAMES } from "../zoneGlyphs";
 
 const GLYPH_SCALE = 0.62;
 

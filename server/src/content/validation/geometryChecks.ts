@@ -1,4 +1,4 @@
-import { isPointInBounds, padBounds, WALES_BOUNDS } from "@glannau/core/geo/bounds";
+import { isPointInBounds, expandBounds, WALES_BOUNDS } from "@glannau/core/geo/bounds";
 import { getPolygonParts, toLatLon } from "@glannau/core/geo/coordinates";
 import type { Coordinate, LatLon, LineGeometry, PolygonGeometry } from "@glannau/core/geo/geometry";
 import { kinks } from "@turf/kinks";
@@ -8,7 +8,7 @@ import type { FieldIssue } from "./issues";
 
 /** Wide enough for the firing ranges and protected sea areas that reach far offshore. */
 const MAX_OFFSHORE_DISTANCE_M = 150_000;
-const CONTENT_BOUNDS = padBounds(WALES_BOUNDS, MAX_OFFSHORE_DISTANCE_M);
+const CONTENT_BOUNDS = expandBounds(WALES_BOUNDS, MAX_OFFSHORE_DISTANCE_M);
 
 /**
  * Phones draw every vertex, and the time of the self-intersection test is quadratic in this count.

@@ -13,7 +13,7 @@ import { useAnnouncement } from "@/ui/useAnnouncement";
 import { useIsLargeText } from "@/ui/useLayout";
 
 import { formatDistanceKm } from "../../formatRoute";
-import { useRouteProgress } from "../../hooks/useRouteProgress";
+import { useWalkProgress } from "../../hooks/useWalkProgress";
 
 interface RouteGuidanceProps {
   route: Route;
@@ -24,7 +24,7 @@ interface RouteGuidanceProps {
 export function RouteGuidance({ route, fix }: RouteGuidanceProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const progress = useRouteProgress(route, fix);
+  const progress = useWalkProgress(route, fix);
   const status = progress?.status ?? "onRoute";
   useAnnouncement(status === "onRoute" ? undefined : t(`safari.follow.${status}.title`));
 

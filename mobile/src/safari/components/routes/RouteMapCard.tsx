@@ -1,5 +1,5 @@
 import type { Route } from "@glannau/core/content/safari";
-import { getGeometryBounds, padBounds } from "@glannau/core/geo/bounds";
+import { getGeometryBounds, expandBounds } from "@glannau/core/geo/bounds";
 import { toLatLon } from "@glannau/core/geo/coordinates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,7 +23,7 @@ export function RouteMapCard({ route }: { route: Route }): ReactElement {
     <CardList>
       <StaticMap
         accessibilityLabel={t("safari.route.mapLabel")}
-        bounds={padBounds(getGeometryBounds(route.line), MAP_MARGIN_M)}
+        bounds={expandBounds(getGeometryBounds(route.line), MAP_MARGIN_M)}
         height={MAP_HEIGHT}
         lines={[createRouteLine(route, scheme)]}
         points={route.waypoints.map((point, index) => ({ point, label: String(index + 1) }))}

@@ -1,6 +1,6 @@
 import type { Locality } from "@glannau/core/content/locality";
 import type { Species } from "@glannau/core/content/species";
-import { getPointsBounds, padBounds } from "@glannau/core/geo/bounds";
+import { getPointsBounds, expandBounds } from "@glannau/core/geo/bounds";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -63,7 +63,7 @@ export function LocalitiesSection({ species }: { species: Species }): ReactEleme
     >
       <CardList>
         <StaticMap
-          bounds={padBounds(getPointsBounds(localities), MAP_PADDING_M)}
+          bounds={expandBounds(getPointsBounds(localities), MAP_PADDING_M)}
           height={MAP_HEIGHT}
           points={localities.map((point, index) => ({ point, label: String(index + 1) }))}
           accessibilityLabel={t("wildlife.detail.localitiesMap")}

@@ -59,7 +59,7 @@ const rules: RenderRules = {
 };
 
 /** Renders an editor's Markdown. HTML and links that `isAllowedLink` rejects stay plain text. */
-export function MarkdownView({ markdown }: { markdown: string }): ReactElement {
+export function MarkdownText({ markdown }: { markdown: string }): ReactElement {
   const styles = useStyles();
   return (
     <Markdown markdownit={parser} rules={rules} style={styles}>

@@ -3,7 +3,7 @@ import { openURL } from "expo-linking";
 import { router } from "expo-router";
 import { Image } from "react-native";
 
-import { MarkdownView } from "@/ui/MarkdownView";
+import { MarkdownText } from "@/ui/MarkdownText";
 
 jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
 jest.mock("expo-router", () => ({ router: { push: jest.fn() } }));
@@ -11,7 +11,7 @@ jest.mock("expo-router", () => ({ router: { push: jest.fn() } }));
 it.each(["https://example.org/", "tel:999", "mailto:editor@example.org"])(
   "opens the link %s",
   (url) => {
-    render(<MarkdownView markdown={`[Link](${url})`} />);
+    render(<MarkdownText markdown={`[Link](${url})`} />);
 
     fireEvent.press(screen.getByRole("link"));
 
@@ -20,7 +20,7 @@ it.each(["https://example.org/", "tel:999", "mailto:editor@example.org"])(
 );
 
 it("opens an in-app link with the router", () => {
-  render(<MarkdownView markdown="[Paddling](/codes/paddling)" />);
+  render(<MarkdownText markdown="[Paddling](/codes/paddling)" />);
 
   fireEvent.press(screen.getByRole("link"));
 
@@ -30,20 +30,20 @@ it("opens an in-app link with the router", () => {
 it.each(["javascript:alert(1)", "http://example.org", "//example.org", "file:///notes.txt"])(
   "renders a link to %s as text",
   (url) => {
-    render(<MarkdownView markdown={`[Link](${url})`} />);
+    render(<MarkdownText markdown={`[Link](${url})`} />);
 
     expect(screen.queryByRole("link")).toBeNull();
   },
 );
 
 it("renders HTML as text", () => {
-  render(<MarkdownView markdown="<b>Seals</b>" />);
+  render(<MarkdownText markdown="<b>Seals</b>" />);
 
   expect(screen.getByText("<b>Seals</b>")).toBeOnTheScreen();
 });
 
 it("loads no image", () => {
-  render(<MarkdownView markdown="![Seal](https://example.org/seal.png)" />);
+  render(<MarkdownText markdown="![Seal](https://example.org/seal.png)" />);
 
   expect(screen.UNSAFE_queryByType(Image)).toBeNull();
 });
@@ -52,7 +52,7 @@ it.each([
   ["- Seals", "•"],
   ["3. Seals\n4. Gulls", "4."],
 ])("limits the scale of the marker in %j", (markdown, marker) => {
-  render(<MarkdownView markdown={markdown} />);
+  render(<MarkdownText markdown={markdown} />);
 
   expect(screen.getByText(marker, { includeHiddenElements: true })).toHaveProp(
     "maxFontSizeMultiplier",
