@@ -30,7 +30,7 @@ const PERMISSION_TEXTS = {
   photos:
     "Mae Glannau’n ychwanegu’r lluniau rydych yn eu dewis at eich adroddiadau.\n\nGlannau adds the photos you choose to your reports.",
   motion:
-    "Mae Glannau’n defnyddio symudiad y ffôn i edrych o gwmpas golygfeydd 360°.\n\nGlannau uses the phone’s motion to look around 360° scenes.",
+    "Mae Glannau’n defnyddio symudiad y ffôn i edrych o gwmpas golygfeydd 360°.\n\nGlannau uses the phone’s motion to look round 360° scenes.",
 };
 
 /** Added by Expo's template or by a library, and unused here. */

@@ -9,7 +9,7 @@ export const about: WelshStrings<typeof english> = {
 ## Cyn i chi ddibynnu arno
 - Dangosol yw ffiniau’r parthau a’r llwybrau cerdded. Arwyddion, siartiau a staff lleol sy’n dod gyntaf.
 - Nid yw’r mapiau nac amseroedd y llanw ar gyfer mordwyo.
-- Gall rhybuddion fod yn hwyr, a gall hysbysiadau cynefin gymryd oriau i gyrraedd.
+- Gall rhybuddion fod yn hwyr, a gall bwletinau cynefin gymryd oriau i gyrraedd.
 - Lluniau a wnaed ar gyfrifiadur yw’r darluniau, nid ffotograffau.
 - Nid yw arbenigwyr wedi adolygu’r Gymraeg na thestun y rhywogaethau eto.
 
@@ -22,7 +22,7 @@ export const about: WelshStrings<typeof english> = {
 
 **Safleoedd hanesyddol.** Daw’r ffeithiau a rhifau’r cofnodion o wefan [Coflein](https://coflein.gov.uk), Cadw a ffynonellau cyhoeddus eraill.
 
-**Codau ymddygiad.** Yn seiliedig ar godau morol Sir Benfro a Cheredigion a chanllawiau cyhoeddus eraill. Nid yw eu ceidwaid wedi cymeradwyo’r ap hwn.
+**Codau ymddygiad.** Yn seiliedig ar godau morol Sir Benfro a Cheredigion a chanllawiau cyhoeddus eraill. Nid yw eu cyhoeddwyr wedi cymeradwyo’r ap hwn.
 
-**Ffontiau, eiconau a’r gwyliwr.** Fraunces a Figtree (SIL Open Font Licence), Material Design Icons (Apache 2.0) a Pannellum (MIT).`,
+**Ffontiau, eiconau a’r syllwr 360°.** Fraunces a Figtree (SIL Open Font Licence), Material Design Icons (Apache 2.0) a Pannellum (MIT).`,
 };

@@ -9,22 +9,22 @@ export const alerts: WelshStrings<typeof english> = {
   channels: {
     zoneAlerts: "Rhybuddion parthau",
     tripStatus: "Statws y daith",
-    notices: "Hysbysiadau cynefin",
+    notices: "Bwletinau cynefin",
   },
   locationOff: {
-    title: "Mae lleoliad i ffwrdd",
+    title: "Lleoliad wedi’i ddiffodd",
     message:
       "Trowch leoliad ymlaen ar gyfer Glannau yng ngosodiadau eich ffôn i weld ble rydych chi.",
   },
   alwaysExplainer: {
     title: "Rhybuddion pan fydd yr ap ar gau",
     message:
-      "Mae Glannau yn defnyddio eich lleoliad i’ch rhybuddio am barthau, hyd yn oed pan fydd yr ap ar gau neu’n segur. Ar eich ffôn y mae’r gwirio’n digwydd. Nesaf, dewiswch “Always” neu “Allow all the time”. Mae defnyddio GPS yn barhaus yn gwagio’r batri.",
+      "Mae Glannau yn defnyddio eich lleoliad i’ch rhybuddio am barthau, hyd yn oed pan fydd yr ap ar gau neu’n segur. Ar eich ffôn y mae’r gwirio’n digwydd. Nesaf, dewiswch “Always” neu “Allow all the time”. Gall defnyddio GPS yn barhaus wagio’r batri.",
     confirm: "Parhau",
   },
   problems: {
     servicesOff: {
-      title: "Mae rhybuddion i ffwrdd",
+      title: "Rhybuddion wedi’u diffodd",
       summary: "Trowch leoliad eich ffôn ymlaen.",
       message: "Mae lleoliad wedi’i ddiffodd ar y ffôn hwn. Mae’r map yn dal i ddangos pob parth.",
       action: "Troi lleoliad ymlaen",
@@ -32,7 +32,7 @@ export const alerts: WelshStrings<typeof english> = {
         "Trowch “Location” ymlaen yng ngosodiadau eich ffôn. Ar iPhone, mae o dan “Privacy & Security”.",
     },
     locationDenied: {
-      title: "Mae rhybuddion i ffwrdd",
+      title: "Rhybuddion wedi’u diffodd",
       summary: "Caniatewch leoliad i’w cael.",
       message:
         "Mae angen eich lleoliad ar Glannau i wybod pan fyddwch yn cyrraedd parth. Mae’r map yn dal i ddangos pob parth.",
@@ -43,16 +43,16 @@ export const alerts: WelshStrings<typeof english> = {
       title: "Mae angen lleoliad manwl",
       summary: "Dim rhybuddion nes i chi ei ganiatáu.",
       message:
-        "Gall lleoliad bras fod gilometrau o’i le, felly mae rhybuddion i ffwrdd nes i chi ganiatáu un manwl.",
+        "Gall lleoliad bras fod gilometrau o’i le, felly ni chewch rybuddion nes i chi ganiatáu un manwl.",
       action: "Caniatáu lleoliad manwl",
       instructions:
         "Yng ngosodiadau eich ffôn, agorwch “Location” ar gyfer Glannau a throi “Precise location” ymlaen.",
     },
     notificationsRefused: {
-      title: "Mae hysbysiadau i ffwrdd",
+      title: "Hysbysiadau wedi’u diffodd",
       summary: "Caniatewch nhw i gael rhybuddion.",
       message:
-        "Ni all rhybuddion parthau, rhybuddion taith na hysbysiadau cynefin seinio nes i chi eu caniatáu.",
+        "Ni all rhybuddion parthau, rhybuddion taith na bwletinau cynefin seinio nes i chi eu caniatáu.",
       action: "Caniatáu hysbysiadau",
       instructions:
         "Yng ngosodiadau eich ffôn, agorwch “Notifications” ar gyfer Glannau a’u caniatáu.",
@@ -67,10 +67,10 @@ export const alerts: WelshStrings<typeof english> = {
         "Yng ngosodiadau eich ffôn, agorwch “Location” ar gyfer Glannau a dewis “Always” neu “Allow all the time”.",
     },
     pushFailed: {
-      title: "Mae hysbysiadau cynefin i ffwrdd",
+      title: "Dim hysbysiadau am fwletinau",
       summary: "Tapiwch i geisio eto.",
       message:
-        "Nid oedd modd gosod hysbysiadau cynefin ar y ffôn hwn. Nid yw hyn yn effeithio ar rybuddion parthau.",
+        "Nid oedd modd gosod hysbysiadau am fwletinau cynefin ar y ffôn hwn. Nid yw hyn yn effeithio ar rybuddion parthau.",
       action: "Ceisio eto",
       instructions:
         "Methodd hynny eto. Yng ngosodiadau eich ffôn, gwiriwch fod Glannau yn cael anfon hysbysiadau a defnyddio data symudol.",
@@ -82,6 +82,6 @@ export const alerts: WelshStrings<typeof english> = {
     delayNote:
       "Pan fydd yr ap ar gau, gall rhybuddion fod funudau’n hwyr, ac efallai na ddônt o gwbl ar y môr. Ar y dŵr, cychwynnwch daith o’r map.",
     lastCheck: "Gwiriad lleoliad diwethaf",
-    neverChecked: "Dim eto",
+    neverChecked: "Ddim eto",
   },
 };

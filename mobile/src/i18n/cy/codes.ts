@@ -28,13 +28,13 @@ export const codes: WelshStrings<typeof english> = {
     emergency: {
       title: "Rhywun mewn perygl",
       advice:
-        "Gofynnwch am Wylwyr y Glannau, neu defnyddiwch sianel VHF 16. Ffoniwch am ffrwydryn posibl hefyd: gadewch lonydd iddo a symudwch i ffwrdd.",
+        "Gofynnwch am Wylwyr y Glannau, neu defnyddiwch sianel VHF 16. Ffoniwch hefyd os gwelwch ffrwydryn posibl: gadewch lonydd iddo a symudwch i ffwrdd.",
     },
     position: {
       title: "Eich lleoliad, i’w ddarllen yn uchel",
       gridReference: "Cyfeirnod grid",
       coordinates: "Lledred a hydred",
-      locality: "Y lle agosaf ag enw: {{name}} ({{distance}})",
+      locality: "Y lle agosaf: {{name}} ({{distance}})",
       accuracy: "GPS ±{{accuracyM}} m · {{date}}, {{time}}",
       stale: "Dyma eich lleoliad hysbys diwethaf. Efallai eich bod wedi symud ers hynny.",
       waiting: "Yn chwilio am eich lleoliad. Peidiwch ag aros amdano mewn argyfwng.",
@@ -57,7 +57,7 @@ export const codes: WelshStrings<typeof english> = {
         advice: "Dywedwch beth welsoch chi, ble a phryd.",
       },
       wrecks: {
-        title: "Llongddrylliadau",
+        title: "Llongddrylliadau a darganfyddiadau",
         advice: "Rhaid rhoi gwybod am ddeunydd a godwyd o longddrylliad o fewn 28 diwrnod.",
       },
     },
@@ -82,7 +82,7 @@ export const codes: WelshStrings<typeof english> = {
       pollution: { situation: "Llygredd", name: "Cyfoeth Naturiol Cymru" },
       receiverOfWreck: {
         situation: "Deunydd a godwyd o longddrylliad",
-        name: "Derbynnydd Llongddrylliadau, dyddiau’r wythnos 09:00 tan 17:00",
+        name: "Derbynnydd Llongddrylliadau, Llun–Gwener 09:00–17:00",
       },
       cadw: { situation: "Llongddrylliad hanesyddol neu warchodedig", name: "Cadw" },
     },

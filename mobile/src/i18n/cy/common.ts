@@ -27,7 +27,7 @@ export const common: WelshStrings<typeof english> = {
   photoCredit: "Llun: {{credit}} · {{licence}}",
   pembrokeshireOnly: "Sir Benfro yn unig",
   batteryWarning: "Gall defnyddio GPS yn barhaus wagio’r batri.",
-  actionFailed: "Wnaeth hynny ddim gweithio. Rhowch gynnig arall arni.",
+  actionFailed: "Ni weithiodd hynny. Ceisiwch eto.",
   languages: { cy: "Cymraeg", en: "English" },
   tabs: {
     home: "Cartref",
@@ -38,7 +38,7 @@ export const common: WelshStrings<typeof english> = {
   },
   tabWithUnsent: "{{tab}}, heb eu hanfon: {{unsentCount}}",
   notFound: {
-    title: "Heb ddod o hyd i’r dudalen",
+    title: "Ni allwn ddod o hyd i’r dudalen",
     message: "Efallai ei bod wedi’i thynnu o’r canllaw, neu fod y ddolen yn anghywir.",
     action: "Mynd i’r sgrin Cartref",
   },

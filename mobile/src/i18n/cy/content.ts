@@ -12,21 +12,21 @@ export const content: WelshStrings<typeof english> = {
     none: "Dim ar y ffôn hwn eto",
   },
   download: {
-    title: "Llwytho i lawr at ddefnydd all-lein",
+    title: "Lawrlwytho at ddefnydd all-lein",
     pictures_zero: "Dim lluniau",
     pictures_one: "{{count}} llun",
     pictures_two: "{{count}} lun",
     pictures_few: "{{count}} llun",
     pictures_many: "{{count}} llun",
     pictures_other: "{{count}} llun",
-    start: "Llwytho i lawr",
-    progress: "Wedi llwytho {{completedCount}} o {{totalCount}}",
-    cancel: "Canslo’r llwytho i lawr",
+    start: "Lawrlwytho",
+    progress: "Wedi lawrlwytho {{completedCount}} o {{totalCount}}",
+    cancel: "Canslo’r lawrlwytho",
     offline:
-      "Rydych all-lein. Cysylltwch i lwytho’r lluniau hyn i lawr. Mae gweddill y canllaw’n dal i weithio.",
+      "Rydych all-lein. Ewch ar-lein i lawrlwytho’r lluniau hyn. Mae gweddill y canllaw’n dal i weithio.",
     failed:
-      "Wnaeth y llwytho ddim gorffen. Gwiriwch eich cysylltiad a’r lle gwag ar eich ffôn, yna rhowch gynnig arall arni.",
+      "Ni orffennodd y lawrlwytho. Gwiriwch eich cysylltiad a’r lle gwag ar eich ffôn, yna ceisiwch eto.",
     completeTitle: "Yn barod i’w ddefnyddio all-lein",
-    complete: "Does dim i’w lwytho i lawr. Mae’r canllaw cyfan ar y ffôn hwn.",
+    complete: "Dim byd i’w lawrlwytho. Mae’r canllaw cyfan ar y ffôn hwn.",
   },
 };

@@ -3,13 +3,13 @@ import type { WelshStrings } from "../welshStrings";
 
 export const map: WelshStrings<typeof english> = {
   label: "Map o arfordir Cymru a’i barthau",
-  indicative: "Mae’r ffiniau’n ddangosol, ac nid ar gyfer mordwyo.",
-  linkedPoint: "Y lle a ddewiswyd gennych",
+  indicative: "Ffiniau dangosol, nid ar gyfer mordwyo.",
+  linkedPoint: "Y lle a ddewisoch",
   zoneNotFound: "Ni allwn ddod o hyd i’r parth hwnnw",
   chooser: "Mwy nag un parth yma",
   markers: { route: "Llwybr saffari: {{name}}", report: "Fy adroddiad: {{name}}" },
   date: {
-    title: "Cynllunio ar gyfer diwrnod",
+    title: "Cynllunio diwrnod",
     today: "Heddiw, {{date}}",
     change: "{{date}}. Newid y dyddiad cynllunio",
     reset: "Yn ôl i heddiw",
@@ -41,8 +41,8 @@ export const map: WelshStrings<typeof english> = {
       "Mae rhai parthau wedi’u diffodd yn Haenau’r map, ac nid ydynt wedi’u rhestru yma.",
     empty: {
       title: "Dim parthau i’w dangos yma",
-      message: "Mae’r codau ymddygiad yn berthnasol ar hyd yr arfordir i gyd.",
-      action: "Dangos yr arfordir cyfan",
+      message: "Mae’r codau ymddygiad yn dal yn berthnasol ar hyd yr arfordir.",
+      action: "Gweld yr arfordir cyfan",
     },
   },
   locate: {

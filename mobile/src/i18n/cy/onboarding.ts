@@ -6,13 +6,13 @@ export const onboarding: WelshStrings<typeof english> = {
   chooseLanguage: "Dewiswch eich iaith",
   title: "Rhowch le i fywyd gwyllt",
   introduction:
-    "Gyda’ch lleoliad, gall Glannau ddweud wrthych pan fyddwch yn cyrraedd man lle mae morloi’n geni, adar môr yn nythu neu reolau eraill mewn grym.",
+    "Gyda’ch lleoliad, gall Glannau ddweud wrthych pan fyddwch yn cyrraedd man lle mae morloi’n magu, adar môr yn nythu neu reolau eraill mewn grym.",
   alerts: {
     title: "Rhybuddion, hyd yn oed â’r ap ar gau",
     body: "Mae’r rhain yn defnyddio eich lleoliad yn y cefndir, ac mae angen hysbysiadau.",
   },
   privacy: {
-    title: "Mae eich llwybr yn aros ar y ffôn hwn",
+    title: "Mae eich trywydd yn aros ar y ffôn hwn",
     body: "Dim ond mewn adroddiad gennych chi y caiff eich union leoliad ei rannu.",
   },
   batteryTitle: "Cofiwch am y batri",

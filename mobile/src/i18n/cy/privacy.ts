@@ -3,10 +3,10 @@ import type { WelshStrings } from "../welshStrings";
 
 export const privacy: WelshStrings<typeof english> = {
   title: "Hysbysiad preifatrwydd",
-  body: `Does gan Glannau ddim cyfrifon, hysbysebion nac olrhain.
+  body: `Nid oes gan Glannau gyfrifon na hysbysebion, ac nid yw’n eich olrhain.
 
 ## Eich lleoliad
-Caiff rhybuddion parthau a theithiau eu cyfrifo ar y ffôn hwn. Nid yw eich llwybr byth yn cael ei anfon atom.
+Caiff rhybuddion parthau a theithiau eu cyfrifo ar y ffôn hwn. Nid yw eich trywydd byth yn cael ei anfon atom.
 
 Dim ond mewn adroddiad rydych yn ei gyflwyno y mae eich union leoliad yn cyrraedd ein gweinydd. I restru cofnodion diweddar gerllaw, mae’r ap yn anfon eich lleoliad wedi’i dalgrynnu i tua 1 km. Nid ydym yn ei gadw na’i gofnodi.
 

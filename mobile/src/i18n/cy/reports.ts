@@ -2,7 +2,7 @@ import type { reports as english } from "../en/reports";
 import type { WelshStrings } from "../welshStrings";
 
 const UNREADABLE_REPORTS =
-  "Doedd dim modd agor {{count}} adroddiad. Maen nhw ar y ffôn hwn o hyd: ailgychwynnwch yr ap i geisio eto.";
+  "Nid oedd modd agor {{count}} adroddiad. Maent ar y ffôn hwn o hyd: ailgychwynnwch yr ap i geisio eto.";
 
 export const reports: WelshStrings<typeof english> = {
   title: "Fy adroddiadau",
@@ -48,14 +48,14 @@ export const reports: WelshStrings<typeof english> = {
       "Dim signal. Mae eich adroddiadau wedi’u cadw ar y ffôn hwn, a chânt eu hanfon pan ddaw’r signal yn ôl.",
     unreadable_zero: UNREADABLE_REPORTS,
     unreadable_one:
-      "Doedd dim modd agor {{count}} adroddiad. Mae ar y ffôn hwn o hyd: ailgychwynnwch yr ap i geisio eto.",
+      "Nid oedd modd agor {{count}} adroddiad. Mae ar y ffôn hwn o hyd: ailgychwynnwch yr ap i geisio eto.",
     unreadable_two: UNREADABLE_REPORTS,
     unreadable_few: UNREADABLE_REPORTS,
     unreadable_many: UNREADABLE_REPORTS,
     unreadable_other: UNREADABLE_REPORTS,
     emptyTitle: "Dim adroddiadau eto",
     emptyMessage:
-      "Wedi gweld morlo, planhigyn goresgynnol neu longddrylliad yn y tywod? Mae eich adroddiad yn helpu i warchod yr arfordir, a does dim angen signal i’w greu.",
+      "Wedi gweld morlo, planhigyn goresgynnol neu longddrylliad yn y tywod? Mae eich adroddiad yn helpu i warchod yr arfordir, ac nid oes angen signal i’w greu.",
     emptyAction: "Creu adroddiad",
   },
   upload: {
@@ -67,25 +67,23 @@ export const reports: WelshStrings<typeof english> = {
     noMoreAttempts: "Golygwch yr adroddiad, neu ceisiwch eto.",
   },
   uploadErrors: {
-    network: "Doedd dim modd cyrraedd ein gweinydd. Does dim byd wedi’i golli.",
-    timeout: "Cymerodd ormod o amser i’w anfon. Does dim byd wedi’i golli.",
+    network: "Nid oedd modd cyrraedd ein gweinydd. Ni chollwyd dim.",
+    timeout: "Cymerodd ormod o amser i’w anfon. Ni chollwyd dim.",
     invalidResponse:
       "Rhwystrodd y rhwydwaith hwn yr adroddiad. Ar Wi-Fi, efallai fod angen mewngofnodi.",
-    rateLimited: "Mae ein gweinydd yn brysur. Does dim byd wedi’i golli.",
-    serverError: "Cafodd ein gweinydd broblem. Does dim byd wedi’i golli.",
-    unexpected: "Aeth rhywbeth o’i le wrth anfon. Does dim byd wedi’i golli.",
-    photoMissing:
-      "Dydy un o’r lluniau ddim ar y ffôn hwn mwyach. Dilëwch y llun neu ei ychwanegu eto.",
-    photoInvalid:
-      "Doedd ein gweinydd ddim yn gallu darllen un o’r lluniau. Dilëwch y llun neu ei ychwanegu eto.",
+    rateLimited: "Mae ein gweinydd yn brysur. Ni chollwyd dim.",
+    serverError: "Cafodd ein gweinydd broblem. Ni chollwyd dim.",
+    unexpected: "Aeth rhywbeth o’i le wrth anfon. Ni chollwyd dim.",
+    photoMissing: "Mae un o’r lluniau wedi mynd o’r ffôn hwn. Dilëwch y llun neu ei ychwanegu eto.",
+    photoInvalid: "Mae llun na all ein gweinydd ei ddarllen. Dilëwch y llun neu ei ychwanegu eto.",
     photoTooLarge: "Mae un o’r lluniau’n rhy fawr i’w anfon.",
-    refused: "Wnaeth ein gweinydd ddim derbyn yr adroddiad hwn.",
+    refused: "Gwrthododd ein gweinydd yr adroddiad hwn.",
   },
   fieldErrors: {
     locationRequired: "Ychwanegwch leoliad",
     locationOutsideCoast: "Dewiswch le o fewn {{coastLimitKm}} km i arfordir Cymru",
     dateInvalid: "Dewiswch ddyddiad ac amser",
-    dateInFuture: "All y dyddiad a’r amser ddim bod yn y dyfodol",
+    dateInFuture: "Ni all y dyddiad a’r amser fod yn y dyfodol",
     dateTooOld: "Rhaid i’r dyddiad fod o fewn y flwyddyn ddiwethaf",
     countOutOfRange: "Rhowch rif cyfan o {{minCount}} i {{maxCount}}",
     photoRequired: "Ychwanegwch o leiaf un llun",
@@ -96,7 +94,7 @@ export const reports: WelshStrings<typeof english> = {
     nameTooLong: "Cwtogwch yr enw i {{maxNameLength}} nod",
     emailInvalid: "Rhowch gyfeiriad e-bost dilys",
     consentRequired: "Ticiwch y blwch i rannu eich adroddiad",
-    invalid: "Chafodd un o’r manylion mo’i dderbyn",
+    invalid: "Gwrthodwyd un o’r manylion",
   },
   form: {
     editTitle: "Golygu adroddiad",
@@ -108,8 +106,8 @@ export const reports: WelshStrings<typeof english> = {
     discardTitle: "Dileu eich newidiadau?",
     discardMessages: {
       unsubmittedEdit: "Bydd yr adroddiad yn aros fel y gwnaethoch ei gyflwyno ddiwethaf.",
-      saveFailed: "Doedd dim modd cadw eich newidiadau diweddaraf ar y ffôn hwn.",
-      photosPending: "Mae eich lluniau newydd yn dal i gael eu paratoi, a chân nhw mo’u cadw.",
+      saveFailed: "Nid oedd modd cadw eich newidiadau diweddaraf ar y ffôn hwn.",
+      photosPending: "Mae eich lluniau newydd yn dal i gael eu paratoi, ac ni chânt eu cadw.",
     },
     discard: "Dileu’r newidiadau",
     keepEditing: "Parhau i olygu",
@@ -125,14 +123,14 @@ export const reports: WelshStrings<typeof english> = {
     speciesTitle: "Beth welsoch chi?",
     siteTitle: "Pa safle?",
     chooseSpecies: "Dewis rhywogaeth",
-    chooseSpeciesHint: "Does dim rhaid bod yn siŵr",
+    chooseSpeciesHint: "Nid oes rhaid bod yn siŵr",
     chooseSite: "Dewis safle",
     chooseSiteHint: "Neu rhowch wybod am un newydd",
     speciesRequired: "Dewiswch rywogaeth, neu “Ddim yn siŵr”",
     notSure: "Ddim yn siŵr",
     notSureHint: "Neu ddim ar y rhestr. Ychwanegwch lun neu nodyn.",
     newSite: "Safle newydd",
-    newSiteHint: "Un sydd ddim yn y canllaw hwn",
+    newSiteHint: "Un nad yw yn y canllaw hwn",
     searchSpecies: "Enw’r rhywogaeth",
     searchSites: "Enw’r safle",
     noResultsTitle: "Dim byd yn cyfateb",
@@ -152,12 +150,12 @@ export const reports: WelshStrings<typeof english> = {
     gpsStatuses: {
       idle: "Defnyddiwch GPS eich ffôn, neu nodwch y man ar y map.",
       searching: "Yn chwilio am eich lleoliad…",
-      timedOut: "Does dim signal GPS yma. Ceisiwch eto mewn man agored, neu defnyddiwch y map.",
+      timedOut: "Nid oes signal GPS yma. Ceisiwch eto mewn man agored, neu defnyddiwch y map.",
       unavailable:
-        "All Glannau ddim defnyddio eich lleoliad. Trowch y lleoliad ymlaen, neu defnyddiwch y map.",
+        "Ni all Glannau ddefnyddio eich lleoliad. Trowch leoliad ymlaen, neu defnyddiwch y map.",
     },
     lowAccuracy: "Lleoliad bras yw hwn. Os na fydd yn gwella, nodwch y man ar y map.",
-    farFromSite: "Mae’r man hwn {{distance}} o’r safle a ddewiswyd.",
+    farFromSite: "Mae’r man hwn {{distance}} o’r safle a ddewisoch.",
     useSitePosition: "Defnyddio lleoliad y safle",
     pickerTitle: "Tapiwch y map",
     pickerMap: "Map i ddewis y lleoliad",
@@ -177,13 +175,13 @@ export const reports: WelshStrings<typeof english> = {
     position: "Llun {{number}} o {{total}}",
     remove: "Dileu’r llun",
     attachFailed:
-      "Doedd dim modd ychwanegu llun. Rhowch gynnig ar un arall, neu gwnewch le ar eich ffôn.",
+      "Nid oedd modd ychwanegu llun. Rhowch gynnig ar un arall, neu gwnewch le ar eich ffôn.",
     libraryFailed:
-      "Wnaeth eich llyfrgell luniau ddim agor. Ceisiwch eto, neu defnyddiwch y camera.",
+      "Nid oedd modd agor eich llyfrgell luniau. Ceisiwch eto, neu defnyddiwch y camera.",
     cameraDenied:
-      "Does gan Glannau ddim caniatâd i ddefnyddio’r camera. Rhowch ganiatâd yng ngosodiadau’r ffôn, neu dewiswch o’ch llyfrgell.",
+      "Nid oes gan Glannau ganiatâd i ddefnyddio’r camera. Rhowch ganiatâd yng ngosodiadau’r ffôn, neu dewiswch o’ch llyfrgell.",
     takenEarlierTitle: "Tynnwyd y llun: {{time}}",
-    takenEarlierMessage: "Os ydych chi yn rhywle arall erbyn hyn, newidiwch y lleoliad hefyd.",
+    takenEarlierMessage: "Os ydych yn rhywle arall erbyn hyn, newidiwch y lleoliad hefyd.",
     usePhotoTime: "Defnyddio’r amser hwn",
   },
   camera: {
@@ -191,7 +189,7 @@ export const reports: WelshStrings<typeof english> = {
     zoomIn: "Chwyddo",
     zoomOut: "Lleihau",
     advice: "Chwyddwch y llun a chadwch bellter.",
-    failedTitle: "Dydy’r camera ddim yn gweithio",
+    failedTitle: "Nid yw’r camera’n gweithio",
     failedMessage:
       "Efallai fod ap arall yn ei ddefnyddio. Ceisiwch eto, neu dewiswch o’ch llyfrgell.",
   },
@@ -208,12 +206,12 @@ export const reports: WelshStrings<typeof english> = {
     agreement:
       "Rwy’n cytuno i rannu’r adroddiad hwn, fy enw a’m cyfeiriad e-bost â’r sefydliad hwn.",
     licence:
-      "Gall gyhoeddi’r cofnod a’r lluniau o dan drwydded CC BY, gyda’ch enw ond byth eich cyfeiriad e-bost.",
+      "Gall gyhoeddi’r cofnod a’r lluniau o dan drwydded CC BY, gyda’ch enw ond byth gyda’ch cyfeiriad e-bost.",
     privacyLink: "Hysbysiad preifatrwydd",
   },
   detail: {
     statusMessages: {
-      draft: "Chaiff y drafft hwn mo’i anfon nes i chi ei gyflwyno.",
+      draft: "Ni chaiff y drafft hwn ei anfon nes i chi ei gyflwyno.",
       queued: "Wedi’i gadw ar y ffôn hwn. Caiff ei anfon yn awtomatig pan fydd signal.",
       sent: "Diolch. Mae eich adroddiad ar ein gweinydd, yn barod i’r sefydliad isod ei gasglu.",
     },
@@ -224,12 +222,12 @@ export const reports: WelshStrings<typeof english> = {
     delete: "Dileu’r adroddiad",
     deleteTitle: "Dileu’r adroddiad hwn?",
     deleteMessages: {
-      unsent: "Dydy’r adroddiad ddim wedi’i anfon, ac allwch chi mo’i gael yn ôl.",
+      unsent: "Nid yw wedi’i anfon, ac ni allwch ei gael yn ôl.",
       attempted:
         "Byddwn yn rhoi’r gorau i geisio ei anfon. Bydd unrhyw beth sydd wedi cyrraedd ein gweinydd yn aros yno.",
-      sent: "Dim ond y copi ar eich ffôn gaiff ei ddileu. Caiff yr adroddiad a anfonwyd ei gadw.",
+      sent: "Dim ond y copi ar eich ffôn a gaiff ei ddileu. Caiff yr adroddiad a anfonwyd ei gadw.",
     },
-    notFoundTitle: "Dydy’r adroddiad ddim yma",
+    notFoundTitle: "Nid yw’r adroddiad yma",
     notFoundMessage: "Efallai ei fod wedi’i ddileu o’r ffôn hwn.",
   },
 };

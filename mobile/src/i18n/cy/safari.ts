@@ -4,7 +4,7 @@ import type { WelshStrings } from "../welshStrings";
 export const safari: WelshStrings<typeof english> = {
   title: "Saffari bywyd gwyllt",
   introduction:
-    "Cerddwch yr arfordir, chwiliwch am 5 Mawr pob ardal a gwelwch sut y gallai’r dirwedd newid.",
+    "Cerddwch yr arfordir, chwiliwch am 5 Mawr pob ardal a dysgwch sut y gallai’r dirwedd newid.",
   otherRegions: "Rhagor o ardaloedd",
   comingSoon: "Yn dod yn fuan",
   routeCount_zero: "Dim llwybrau",
@@ -24,10 +24,10 @@ export const safari: WelshStrings<typeof english> = {
   big5: {
     title: "Y 5 Mawr",
     tag: "Y 5 Mawr: {{reportedCount}} o {{totalCount}}",
-    progress: "{{reportedCount}} o {{totalCount}} wedi’u cofnodi",
+    progress: "Adroddwyd am {{reportedCount}} o {{totalCount}}",
     hint: "Rhowch wybod am bob un i gael tic.",
     complete: "Rydych wedi gweld pob un. Diolch!",
-    reported: "Cofnodwyd",
+    reported: "Adroddwyd",
     report: "Adrodd",
   },
   route: {
@@ -37,13 +37,14 @@ export const safari: WelshStrings<typeof english> = {
     oneWay: "{{distance}} un ffordd",
     approximateTime: "Tua {{time}}",
     hours: "{{hours}} awr",
-    minutes: "{{minutes}} munud",
+    minutes: "{{minutes}} mun",
     grades: { easy: "Hawdd", moderate: "Cymedrol", strenuous: "Anodd" },
     mapLabel: "Map o’r llwybr, gyda’r mannau ar y ffordd wedi’u rhifo",
-    showOnMap: "Dangos y man cychwyn ar y map",
+    showOnMap: "Dangos y man cychwyn",
     indicative: {
       title: "Llwybr dangosol",
-      message: "Ger clogwyni, dilynwch arwyddion Llwybr Arfordir Cymru, nid y llinell hon.",
+      message:
+        "Ger clogwyni, dilynwch arwyddion Llwybr Arfordir Cymru, nid y llinell hon. Amcangyfrifon yw’r amser a’r radd.",
     },
     planning: "Cyn i chi fynd",
     warning: "Cymerwch ofal",
@@ -61,7 +62,7 @@ export const safari: WelshStrings<typeof english> = {
       message: "Mae taith arall ar y gweill. Bydd cychwyn hon yn dod â hi i ben.",
       confirm: "Newid",
     },
-    distanceLeft: "Pellter i fynd",
+    distanceLeft: "Pellter ar ôl",
     noPosition: "Yn aros am GPS",
     nextWaypoint: "Nesaf, ymhen {{distance}}",
     progress: "Cynnydd ar hyd y llwybr",
@@ -81,16 +82,16 @@ export const safari: WelshStrings<typeof english> = {
   scene: {
     sectionTitle: "Golygfeydd 360°",
     tag: "360°",
-    introduction: "Edrychwch o’ch cwmpas, yna gwelwch sut y gallai’r un lle newid.",
+    introduction: "Edrychwch o’ch cwmpas, yna cewch weld sut y gallai’r un lle newid.",
     label: "Golygfa 360°: {{name}}",
-    impression: "Argraff arlunydd",
+    impression: "Darlun",
     credit: "Llun: {{credit}} · {{licence}}",
     versionLabel: "Tirwedd",
     versions: { now: "Nawr", changed: "Wedi newid" },
     explanation: "Beth newidiodd, a pham",
     reason: "Pam",
     disclaimer:
-      "Argraff arlunydd o fath o newid yw hon. Nid yw’n gofnod o’r tir hwn, nac yn gynllun ar ei gyfer.",
+      "Darlun o un math o newid yw hwn. Nid yw’n gofnod o’r tir hwn, nac yn gynllun ar ei gyfer.",
   },
   viewer: {
     loading: "Yn llwytho’r olygfa…",

@@ -10,7 +10,7 @@ export const tides: WelshStrings<typeof english> = {
   falling: "{{time}}, yn gostwng",
   approximate: "yn fras",
   range: "amrediad y llanw",
-  curve: "Cromlin llanw’r diwrnod. Mae pob penllanw a distyll wedi’u rhestru isod.",
+  curve: "Cromlin llanw’r diwrnod. Rhestrir pob penllanw a distyll isod.",
   sunrise: "Codiad haul: {{time}}",
   sunset: "Machlud: {{time}}",
   phases: {
@@ -43,13 +43,13 @@ export const tides: WelshStrings<typeof english> = {
     choice: "Gweddill Cymru",
     title: "Ddim ar gael yma eto",
     message:
-      "Dim ond ar gyfer Sir Benfro y mae amseroedd llanw. Edrychwch ar dabl llanw lleol cyn cychwyn.",
+      "Dim ond amseroedd llanw Sir Benfro sydd ar gael. Edrychwch ar dabl llanw lleol cyn cychwyn.",
     action: "Gweld llanw Sir Benfro",
   },
   noRows: {
-    title: "Dim amseroedd llanw ar gyfer y diwrnod hwn",
-    message: "Ewch ar-lein er mwyn i’r canllaw ddiweddaru, neu edrychwch ar dabl llanw lleol.",
-    action: "Mynd i ddiwrnod ag amseroedd llanw",
+    title: "Dim amseroedd llanw i’r diwrnod hwn",
+    message: "Ewch ar-lein i ddiweddaru’r canllaw, neu edrychwch ar dabl llanw lleol.",
+    action: "Gweld diwrnod sydd ar gael",
   },
   noPorts: "Dim amseroedd llanw eto",
   summary: {

@@ -14,7 +14,7 @@ export const trips: WelshStrings<typeof english> = {
     warnings: "Rhybudd tua munud cyn pob parth ar eich cwrs, gyda sain a dirgryniad.",
     locked: "Mae’n gweithio gyda’r sgrin ar glo a heb signal. Trowch sain eich ffôn ymlaen.",
     expiry: "Daw taith i ben ohoni’i hun ar ôl {{hours}} awr.",
-    notForNavigation: "Ffiniau dangosol yw’r rhain. Nid ar gyfer mordwyo.",
+    notForNavigation: "Ffiniau dangosol. Nid ar gyfer mordwyo.",
     confirm: "Cychwyn y daith",
     blocked: "Ni all y daith gychwyn eto",
   },
@@ -58,7 +58,7 @@ export const trips: WelshStrings<typeof english> = {
   notifications: {
     ongoing: {
       title: "Taith ar y gweill",
-      body: "Mae Glannau yn defnyddio GPS i’ch rhybuddio cyn parthau.",
+      body: "Mae Glannau yn defnyddio GPS i’ch rhybuddio cyn cyrraedd parth.",
     },
     gpsLost: {
       title: "Wedi colli’r signal GPS",
@@ -66,7 +66,7 @@ export const trips: WelshStrings<typeof english> = {
     },
     expired: {
       title: "Mae eich taith wedi dod i ben",
-      body: "Daw teithiau i ben ar ôl {{hours}} awr i arbed y batri. Cychwynnwch un arall os ydych yn dal allan.",
+      body: "Daw teithiau i ben ar ôl {{hours}} awr i arbed y batri. Cychwynnwch un arall os ydych allan o hyd.",
     },
   },
   empty: {

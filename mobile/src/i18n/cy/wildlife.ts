@@ -46,8 +46,8 @@ export const wildlife: WelshStrings<typeof english> = {
     illustrationNote: "Mae’r rhifau’n cyfateb i’r darlun.",
     enlargePicture: "Chwyddo’r llun",
     hazard: "Cymerwch ofal",
-    photos: "Ffotograffau",
-    enlargePhoto: "Chwyddo ffotograff {{photoNumber}}",
+    photos: "Lluniau",
+    enlargePhoto: "Chwyddo llun {{photoNumber}}",
     whenToLook: "Pryd i chwilio",
     similarSpecies: "Rhywogaethau tebyg",
     whereToSee: "Ble i chwilio",
@@ -67,8 +67,8 @@ export const wildlife: WelshStrings<typeof english> = {
     zoomIn: "Chwyddo",
     zoomOut: "Lleihau",
     photoFailed: {
-      title: "Methwyd llwytho’r ffotograff",
-      message: "Mae angen signal, oni bai eich bod yn llwytho’r canllaw i lawr yn y Gosodiadau.",
+      title: "Nid oedd modd llwytho’r llun",
+      message: "Mae angen signal, oni bai eich bod yn lawrlwytho’r canllaw yn y Gosodiadau.",
     },
   },
   compare: {
@@ -155,7 +155,7 @@ export const wildlife: WelshStrings<typeof english> = {
     noneOfThese: {
       title: "Dim un o’r rhain?",
       message:
-        "Dewiswch “ddim yn siŵr” yn eich adroddiad, gyda llun neu nodyn i’r ganolfan gofnodion.",
+        "Dewiswch “Ddim yn siŵr” yn eich adroddiad, gyda llun neu nodyn i’r ganolfan gofnodion.",
     },
   },
   invasives: {
@@ -169,7 +169,7 @@ export const wildlife: WelshStrings<typeof english> = {
     nearestAreaUnknown: "Mae angen eich lleoliad",
     chosenArea: "Yr ardal a ddewisoch",
     recordedHere: "Wedi’u cofnodi yma",
-    lookOutFor: "Cadwch lygad am y rhain",
+    lookOutFor: "Gwyliwch am y rhain",
     noSpecies: {
       title: "Dim byd ar y rhestr yma eto",
       message:

@@ -19,7 +19,7 @@ export const about = {
 
 **Historic sites.** Facts and record numbers come from [Coflein](https://coflein.gov.uk), Cadw and other public sources.
 
-**Codes of conduct.** Based on the Pembrokeshire and Ceredigion marine codes and other public guidance. Their keepers have not endorsed this app.
+**Codes of conduct.** Based on the Pembrokeshire and Ceredigion marine codes and other public guidance. Their publishers have not endorsed this app.
 
-**Type, icons and viewer.** Fraunces and Figtree (SIL Open Font Licence), Material Design Icons (Apache 2.0) and Pannellum (MIT).`,
+**Fonts, icons and 360° viewer.** Fraunces and Figtree (SIL Open Font Licence), Material Design Icons (Apache 2.0) and Pannellum (MIT).`,
 };

@@ -21,7 +21,7 @@ export const codes = {
     emergency: {
       title: "Someone in danger",
       advice:
-        "Ask for the Coastguard, or use VHF channel 16. Call about possible ordnance too: leave it and move away.",
+        "Ask for the Coastguard, or use VHF channel 16. Call about a possible explosive too: leave it and move away.",
     },
     position: {
       title: "Your position, to read out",

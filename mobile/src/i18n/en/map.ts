@@ -17,7 +17,7 @@ export const map = {
     zonesLegend:
       "Zones are filled in season, and a faint outline out of season. All are indicative.",
     archaeology: "Archaeology",
-    geology: "Geology and industry",
+    geology: "Geology & Industry",
     routes: "Safari routes",
     reports: "My reports",
   },

@@ -99,7 +99,7 @@ export const reports = {
     speciesNotesHint: "Behaviour, age, habitat…",
     siteNotesHint: "What’s visible, its size, what has changed, the state of the tide…",
     siteAdvice:
-      "Don’t dig or take anything away. If it could be a munition, keep clear, call 999 and ask for the Coastguard.",
+      "Don’t dig or take anything away. If it could be an explosive, keep clear, call 999 and ask for the Coastguard.",
   },
   subject: {
     speciesTitle: "What did you see?",
@@ -131,7 +131,7 @@ export const reports = {
     chooseOnMap: "Choose on the map",
     gpsStatuses: {
       idle: "Use your phone’s GPS, or mark the spot on the map.",
-      searching: "Finding your location…",
+      searching: "Finding your position…",
       timedOut: "There’s no GPS signal here. Try again in the open, or use the map.",
       unavailable: "Glannau can’t use your location. Turn it on, or use the map.",
     },

@@ -35,7 +35,8 @@ export const safari = {
     showOnMap: "Show the start on the map",
     indicative: {
       title: "Indicative route",
-      message: "Follow the Wales Coast Path signs, not this line, near cliffs.",
+      message:
+        "Near cliffs, follow the Wales Coast Path signs, not this line. The time and grade are estimates.",
     },
     planning: "Before you go",
     warning: "Take care",
@@ -75,14 +76,14 @@ export const safari = {
     tag: "360°",
     introduction: "Look all round, then see how the same place could change.",
     label: "360° scene: {{name}}",
-    impression: "Artist’s impression",
+    impression: "Illustration",
     credit: "Picture: {{credit}} · {{licence}}",
     versionLabel: "Landscape",
     versions: { now: "Now", changed: "Changed" },
     explanation: "What changed, and why",
     reason: "Why",
     disclaimer:
-      "This is an artist’s impression of a kind of change. It isn’t a record of this land, or a plan for it.",
+      "This illustration shows one kind of change. It isn’t a record of this land, or a plan for it.",
   },
   viewer: {
     loading: "Loading the view…",

@@ -13,7 +13,7 @@ export const tides = {
   phases: {
     springs: {
       name: "Spring tides",
-      description: "The biggest tides of the fortnight, with the strongest streams.",
+      description: "The biggest tides of the fortnight, with the strongest currents.",
     },
     neaps: {
       name: "Neap tides",
@@ -27,7 +27,7 @@ export const tides = {
     title: "Reading the tides",
     slackTitle: "High water is not slack water",
     slack:
-      "Streams can still run hard at high and low water, above all in sounds and off headlands.",
+      "Currents can still run hard at high and low water, above all in sounds and off headlands.",
     datumTitle: "Times and heights",
     datum:
       "Times are local time in Wales. Heights are in metres above Chart Datum. Wind and air pressure can change both.",

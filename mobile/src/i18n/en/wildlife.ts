@@ -39,8 +39,8 @@ export const wildlife = {
     illustrationNote: "The numbers match the illustration.",
     enlargePicture: "Enlarge the picture",
     hazard: "Take care",
-    photos: "Photographs",
-    enlargePhoto: "Enlarge photograph {{photoNumber}}",
+    photos: "Photos",
+    enlargePhoto: "Enlarge photo {{photoNumber}}",
     whenToLook: "When to look",
     similarSpecies: "Similar species",
     whereToSee: "Where to see it",
@@ -60,7 +60,7 @@ export const wildlife = {
     zoomIn: "Zoom in",
     zoomOut: "Zoom out",
     photoFailed: {
-      title: "The photograph didn’t load",
+      title: "The photo didn’t load",
       message: "It needs a signal, unless you download the guide in Settings.",
     },
   },
@@ -147,7 +147,7 @@ export const wildlife = {
     },
     noneOfThese: {
       title: "None of these?",
-      message: "Report it as “not sure”, with a photo or a note for the records centre.",
+      message: "Report it as “Not sure”, with a photo or a note for the records centre.",
     },
   },
   invasives: {
