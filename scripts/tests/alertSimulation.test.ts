@@ -3,9 +3,9 @@ import { expect, it } from "vitest";
 import { countFaults, createJudge } from "../bench/support/alertSimulation/judge";
 import { replayTrack } from "../bench/support/alertSimulation/replayTrack";
 import { createTracks } from "../bench/support/alertSimulation/tracks";
-import { readBundledZones } from "../bench/support/alertSimulation/zones";
+import { readBundledContent } from "../bench/support/content";
 
-const zones = readBundledZones();
+const { zones } = readBundledContent();
 const tracks = createTracks(zones, 60, "test");
 const judgeTrack = createJudge(zones);
 

@@ -1,11 +1,10 @@
 import { existsSync } from "node:fs";
 
 import { isWithinCoastLimit } from "@glannau/core/geo/coast";
+import { loadContentDirectory } from "@glannau/server/content/loadContentDirectory";
 import { expect, it } from "vitest";
 
 import { findTidePort } from "@/tides/tidePorts";
-
-import { loadContentDirectory } from "../../server/src/content/loadContentDirectory";
 
 const content = await loadContentDirectory("content");
 

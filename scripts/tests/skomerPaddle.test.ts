@@ -1,11 +1,10 @@
-import { readFileSync } from "node:fs";
-
 import { findEntryFraction } from "@glannau/core/geo/polygons";
 import { expect, it } from "vitest";
 
 import { getPaddlePosition } from "../../dev/src/skomerPaddle";
 import { replayTrack } from "../bench/support/alertSimulation/replayTrack";
-import { readBundledZones } from "../bench/support/alertSimulation/zones";
+import { readBundledContent } from "../bench/support/content";
+import { readLand } from "../geography/sources";
 
 function createPaddleFixes(startAt) {
   const fixes = [];
@@ -19,7 +18,7 @@ function createPaddleFixes(startAt) {
 }
 
 it("stays on the water", () => {
-  const land = JSON.parse(readFileSync("content/sources/land.geojson", "utf8")).geometry;
+  const land = readLand();
   const fixes = createPaddleFixes("2027-09-11T09:00:00Z");
 
   const landings = fixes
@@ -43,7 +42,7 @@ it.each([
   ],
   ["2027-06-12", ["inside skomer-mcz", "ahead skomer-wick", "inside skomer-wick"]],
 ])("meets the zones that are in season on %s", (date, expectedAlerts) => {
-  const alerts = replayTrack(readBundledZones(), createPaddleFixes(`${date}T09:00:00Z`));
+  const alerts = replayTrack(readBundledContent().zones, createPaddleFixes(`${date}T09:00:00Z`));
 
   expect(alerts.map(({ relation, zoneId }) => `${relation} ${zoneId}`)).toEqual(expectedAlerts);
 });

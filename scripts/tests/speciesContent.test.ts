@@ -1,8 +1,7 @@
 import { existsSync, statSync } from "node:fs";
 
+import { loadContentDirectory } from "@glannau/server/content/loadContentDirectory";
 import { expect, it } from "vitest";
-
-import { loadContentDirectory } from "../../server/src/content/loadContentDirectory";
 
 const content = await loadContentDirectory("content");
 const { species } = content;

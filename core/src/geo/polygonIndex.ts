@@ -56,11 +56,20 @@ interface Entry<Item> {
 
 type BoundsSearch<Item> = (bounds: Bounds) => Entry<Item>[];
 
+/** Each geofence plan and map selection indexes a new array of the same polygons. */
+const boundsCache = new WeakMap<PolygonGeometry, Bounds>();
+
+function getCachedBounds(polygon: PolygonGeometry): Bounds {
+  const bounds = boundsCache.get(polygon) ?? getGeometryBounds(polygon);
+  boundsCache.set(polygon, bounds);
+  return bounds;
+}
+
 function createBoundsSearch<Item extends PolygonItem>(items: readonly Item[]): BoundsSearch<Item> {
   // Flatbush rejects an item count of 0.
   if (items.length === 0) return () => [];
 
-  const entries = items.map((item) => ({ item, bounds: getGeometryBounds(item.polygon) }));
+  const entries = items.map((item) => ({ item, bounds: getCachedBounds(item.polygon) }));
   const tree = new Flatbush(entries.length);
   for (const { bounds } of entries) tree.add(bounds.west, bounds.south, bounds.east, bounds.north);
   tree.finish();

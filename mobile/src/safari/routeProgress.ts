@@ -29,9 +29,23 @@ interface Segment {
   startOffsetM: number;
 }
 
+/** A position whose walking distance is known. */
+interface ControlPoint {
+  offsetM: number;
+  walkedM: number;
+}
+
+interface RouteGeometry {
+  segments: Segment[];
+  lengthM: number;
+  controlPoints: ControlPoint[];
+}
+
 type Projection = Pick<RouteProgress, "lineOffsetM" | "distanceToLineM">;
 
-function measureLine(coordinates: Coordinate[]): { segments: Segment[]; lengthM: number } {
+const geometryCache = new WeakMap<Route, RouteGeometry>();
+
+function measureLine(coordinates: Coordinate[]): Omit<RouteGeometry, "controlPoints"> {
   const segments: Segment[] = [];
   let lengthM = 0;
   for (let index = 1; index < coordinates.length; index++) {
@@ -60,21 +74,32 @@ function projectPoint(segments: Segment[], point: LatLon, expectedOffsetM: numbe
     .reduce((best, projection) => (getCostM(projection) < getCostM(best) ? projection : best));
 }
 
+function measureRoute({ line, lengthKm, waypoints }: Route): RouteGeometry {
+  const { segments, lengthM } = measureLine(line.coordinates);
+  const controlPoints = waypoints.map((waypoint) => {
+    const expectedOffsetM = (waypoint.distanceKm / lengthKm) * lengthM;
+    const { lineOffsetM } = projectPoint(segments, waypoint, expectedOffsetM);
+    return { offsetM: lineOffsetM, walkedM: waypoint.distanceKm * 1000 };
+  });
+  return { segments, lengthM, controlPoints };
+}
+
+function getRouteGeometry(route: Route): RouteGeometry {
+  const geometry = geometryCache.get(route) ?? measureRoute(route);
+  geometryCache.set(route, geometry);
+  return geometry;
+}
+
 /** Returns where `fix` lies on `route`. `previous` selects the leg where two legs run side by side. */
 export function getRouteProgress(route: Route, fix: Fix, previous?: RouteProgress): RouteProgress {
-  const { segments, lengthM } = measureLine(route.line.coordinates);
+  const { segments, lengthM, controlPoints } = getRouteGeometry(route);
   const { lineOffsetM, distanceToLineM } = projectPoint(segments, fix, previous?.lineOffsetM ?? 0);
 
   // The line cuts corners, so its offsets are interpolated between the waypoints' walking distances.
   const start = { offsetM: 0, walkedM: 0 };
   const end = { offsetM: lengthM, walkedM: route.lengthKm * 1000 };
-  const stops = route.waypoints.map((waypoint) => ({
-    offsetM: projectPoint(segments, waypoint, (waypoint.distanceKm / route.lengthKm) * lengthM)
-      .lineOffsetM,
-    walkedM: waypoint.distanceKm * 1000,
-  }));
-  const from = stops.findLast(({ offsetM }) => offsetM <= lineOffsetM) ?? start;
-  const to = stops.find(({ offsetM }) => offsetM > lineOffsetM) ?? end;
+  const from = controlPoints.findLast(({ offsetM }) => offsetM <= lineOffsetM) ?? start;
+  const to = controlPoints.find(({ offsetM }) => offsetM > lineOffsetM) ?? end;
   const fraction = (lineOffsetM - from.offsetM) / Math.max(1, to.offsetM - from.offsetM);
   const walkedM = Math.min(end.walkedM, from.walkedM + fraction * (to.walkedM - from.walkedM));
   const remainingM = end.walkedM - walkedM;
