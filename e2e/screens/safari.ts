@@ -1,10 +1,15 @@
+import { DEFAULT_DEVICE_STATE } from "../../dev/src/deviceState";
+import { readBundledContent } from "../../scripts/bench/support/content";
+import { updateDevice } from "../support/app";
 import { defineScreen } from "../support/defineScreen";
+import { emitForeground } from "../support/foreground";
 import { createReportStorage } from "../support/reports";
 import { disableWebGl, waitForPanorama } from "../support/viewer";
 
 const ROUTE_ID = "porthdinllaen-headland";
 const ROUTE_PATH = `/routes/${ROUTE_ID}`;
 const reports = createReportStorage({ status: "sent" }, { status: "sent", speciesId: "chough" });
+const trip = { trip: { startedAtMs: Date.parse("2027-09-11T08:20:00Z"), routeId: ROUTE_ID } };
 
 function scrollToHeading(key) {
   return (page, t) =>
@@ -17,10 +22,7 @@ function scrollToHeading(key) {
 function defineFollowScreen(name, point) {
   defineScreen(name, {
     path: `${ROUTE_PATH}/follow`,
-    storage: {
-      ...reports,
-      trip: { trip: { startedAtMs: Date.parse("2027-09-11T08:20:00Z"), routeId: ROUTE_ID } },
-    },
+    storage: { ...reports, trip },
     device: { position: point && { ...point, accuracyM: 6 } },
   });
 }
@@ -32,6 +34,20 @@ function openFirstScene(page, t) {
     .click();
 }
 
+async function syncWithoutRegions(page, t) {
+  const content = { ...readBundledContent(), safariRegions: [], routes: [], scenes: [] };
+  await page.route(`${DEFAULT_DEVICE_STATE.apiBaseUrl}/**`, (route) =>
+    route.fulfill({
+      headers: { "access-control-allow-origin": "*" },
+      json: { ...content, updatedAt: "2027-09-06T10:00:00Z", deleted: [], isSinceUnknown: true },
+    }),
+  );
+  await updateDevice(page, { serverMode: "real" });
+  await emitForeground(page);
+  await page.getByText(t("safari.empty.title")).waitFor();
+}
+
+defineScreen("safari-empty", { path: "/safari", prepare: syncWithoutRegions });
 defineScreen("safari-regions", { path: "/safari", storage: reports });
 defineScreen("safari-coming-soon", { path: "/safari/gower" });
 defineScreen("safari-llyn", { path: "/safari/llyn" });
@@ -70,6 +86,7 @@ defineFollowScreen("route-follow", { lat: 52.9445, lon: -4.5668 });
 defineFollowScreen("route-off-route", { lat: 52.9335, lon: -4.561 });
 defineFollowScreen("route-arrived", { lat: 52.93383, lon: -4.58125 });
 defineFollowScreen("route-no-gps", null);
+defineScreen("route-resume", { path: "/reports", storage: { ...reports, trip } });
 
 defineScreen("scene-now", { path: "/scenes/porthor", prepare: waitForPanorama });
 defineScreen("scene-changed", {

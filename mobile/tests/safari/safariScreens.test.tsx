@@ -3,6 +3,7 @@ import { zipSync } from "fflate";
 
 import { getContent, setContent } from "@/content/contentStore";
 import { loadReports } from "@/reports/reportLifecycle";
+import { returnToMyReports } from "@/reports/reportRoutes";
 import { deleteAllReports } from "@/reports/reportStore";
 import { clearAlertingState } from "@/startup/alerting";
 import { hydrateStores } from "@/startup/hydrateStores";
@@ -16,6 +17,7 @@ import { installTestServices } from "../support/services";
 const BUNDLED_CONTENT = getContent();
 const ROUTE_ID = "aberdaron-to-pen-y-cil";
 const ANGLE = { yawDeg: 80, pitchDeg: 12, fieldOfViewDeg: 40 };
+const IMAGE_ARCHIVE = zipSync({ "image.webp": Uint8Array.of(0, 128, 255) });
 
 let services;
 
@@ -32,7 +34,7 @@ function updateItems(type, changes) {
 
 beforeEach(async () => {
   services = installTestServices();
-  services.files.readAsset.mockResolvedValue(zipSync({ "image.webp": Uint8Array.of(0, 128, 255) }));
+  services.files.readAsset.mockResolvedValue(IMAGE_ARCHIVE);
   await hydrateStores();
   setContent(BUNDLED_CONTENT);
 });
@@ -47,6 +49,14 @@ describe("regions", () => {
     await pressControl("button", "Gower, 0 walks");
 
     expect(screen.getByText("There are no routes in this region yet.")).toBeOnTheScreen();
+  });
+
+  it("explains an empty region list", async () => {
+    setContent({ ...getContent(), safariRegions: [] });
+
+    await renderApp("/safari");
+
+    expect(screen.getByRole("heading", { name: "No safaris yet" })).toBeOnTheScreen();
   });
 
   it.each(["/safari/llyn", `/routes/${ROUTE_ID}`, "/scenes/porthor"])(
@@ -101,6 +111,23 @@ describe("following a route", () => {
     expect(screen).toHavePathnameWithParams("/report/new?type=safariBig5&speciesId=chough");
   });
 
+  it("returns to the walk from My Reports", async () => {
+    await startWalk();
+    await act(async () => returnToMyReports());
+
+    await pressControl("button", "Back to your walk");
+
+    expect(screen).toHavePathname(`/routes/${ROUTE_ID}/follow`);
+  });
+
+  it("offers no walk on My Reports during a trip without a route", async () => {
+    await renderApp("/reports");
+
+    await act(() => startTrip());
+
+    expect(screen.queryByRole("button", { name: "Back to your walk" })).toBeNull();
+  });
+
   it("can still end the trip after an editor removes the route", async () => {
     await startWalk();
 
@@ -141,6 +168,18 @@ describe("the 360° viewer", () => {
       { imageUrl: "bundled:porthor-now", imageBase64: "AID/" },
       { imageUrl: "bundled:porthor-changed", imageBase64: "AID/" },
     ]);
+  });
+
+  it("discards an image that is read after the user has switched back", async () => {
+    await openScene();
+    let resolveRead;
+    services.files.readAsset.mockReturnValueOnce(new Promise((resolve) => (resolveRead = resolve)));
+    await pressControl("radio", "Changed");
+    await pressControl("radio", "Now");
+
+    await act(async () => resolveRead(IMAGE_ARCHIVE));
+
+    expect(services.WebView.postedMessages.at(-1).imageUrl).toBe("bundled:porthor-now");
   });
 
   it("restarts at the same angle after the page's process is terminated", async () => {

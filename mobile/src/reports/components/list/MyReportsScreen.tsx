@@ -1,6 +1,6 @@
 import type { LocalDate } from "@glannau/core/time/londonTime";
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -67,13 +67,14 @@ function DateHeading({ date }: { date: LocalDate }): ReactElement {
   );
 }
 
-export function MyReportsScreen(): ReactElement {
+/** `header` stays fixed above the list. */
+export function MyReportsScreen({ header }: { header?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const reports = useReports();
 
   if (reports.length === 0) {
     return (
-      <ScrollScreen>
+      <ScrollScreen header={header}>
         <ListHeader />
         <EmptyState
           icon="binoculars"
@@ -85,7 +86,7 @@ export function MyReportsScreen(): ReactElement {
     );
   }
   return (
-    <Screen>
+    <Screen header={header}>
       <FlashList
         data={groupReportsByDate(reports)}
         keyExtractor={(item) => (typeof item === "string" ? item : item.localId)}
