@@ -36,7 +36,7 @@ export function sendTestNotice(): Promise<void> {
   device.testNotices.push({
     id: crypto.randomUUID(),
     titleEn: "Test notice: seal pups at Marloes",
-    titleCy: "Hysbysiad prawf: morloi bach ym Marloes",
+    titleCy: "Bwletin prawf: morloi bach ym Marloes",
     bodyEn: "Pups are on the beaches below the Deer Park. Please don’t land there.",
     bodyCy: "Mae morloi bach ar y traethau islaw Parc y Ceirw. Peidiwch â glanio yno.",
     zoneId: "marloes-seals",

@@ -84,7 +84,7 @@ export const safari: WelshStrings<typeof english> = {
     tag: "360°",
     introduction: "Edrychwch o’ch cwmpas, yna cewch weld sut y gallai’r un lle newid.",
     label: "Golygfa 360°: {{name}}",
-    impression: "Darlun",
+    impression: "Argraff arlunydd, ar gyfrifiadur",
     credit: "Llun: {{credit}} · {{licence}}",
     versionLabel: "Tirwedd",
     versions: { now: "Nawr", changed: "Wedi newid" },

@@ -76,7 +76,7 @@ export const safari = {
     tag: "360°",
     introduction: "Look all round, then see how the same place could change.",
     label: "360° scene: {{name}}",
-    impression: "Illustration",
+    impression: "Artist’s impression, computer-made",
     credit: "Picture: {{credit}} · {{licence}}",
     versionLabel: "Landscape",
     versions: { now: "Now", changed: "Changed" },
