@@ -2,8 +2,8 @@ import { createHash } from "node:crypto";
 
 import { strToU8, type Zippable, zipSync } from "fflate";
 
-import type { BasemapColors } from "../../mobile/src/basemap/basemapStyle";
-import { TILE_INDEX_NAME } from "../../mobile/src/basemap/tileArchive";
+import type { BasemapColors } from "@/basemap/basemapStyle";
+import { TILE_INDEX_NAME } from "@/basemap/tileArchive";
 import { createTileEncoder } from "./tileEncoder";
 import type { PlannedTile } from "./tilePlan";
 import { createTileSvg } from "./tileSvg";

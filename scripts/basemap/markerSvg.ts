@@ -7,9 +7,9 @@ import {
   MARKER_SIZE_PT,
   MAX_EXACT_MARKER_NUMBER,
   PLACE_MARKER_STYLES,
-} from "../../mobile/src/basemap/markerStyle";
-import type { Theme } from "../../mobile/src/ui/themeColors";
-import { SEAL_GLYPH_PATH, ZONE_GLYPH_NAMES } from "../../mobile/src/zones/zoneGlyphs";
+} from "@/basemap/markerStyle";
+import type { Theme } from "@/ui/themeColors";
+import { SEAL_GLYPH_PATH, ZONE_GLYPH_NAMES } from "@/zones/zoneGlyphs";
 import { createTextElement, type Font, FONTS } from "./fonts";
 
 const require = createRequire(new URL("../../mobile/", import.meta.url));

@@ -3,8 +3,8 @@ import path from "node:path";
 
 import sharp from "sharp";
 
-import { MARKER_SIZE_PT } from "../../mobile/src/basemap/markerStyle";
-import { darkTheme, lightTheme } from "../../mobile/src/ui/themeColors";
+import { MARKER_SIZE_PT } from "@/basemap/markerStyle";
+import { darkTheme, lightTheme } from "@/ui/themeColors";
 import { createMarkerSvgs } from "./markerSvg";
 
 const MOBILE_DIRECTORY = path.resolve(import.meta.dirname, "../../mobile");

@@ -1,6 +1,6 @@
 import sharp from "sharp";
 
-import type { BasemapColors } from "../../mobile/src/basemap/basemapStyle";
+import type { BasemapColors } from "@/basemap/basemapStyle";
 
 type Rgb = number[];
 

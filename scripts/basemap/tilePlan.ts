@@ -11,8 +11,8 @@ import { hasPointWithin } from "@glannau/core/geo/pointIndex";
 import { isPointInPolygon } from "@glannau/core/geo/polygons";
 import { getViewportBounds, TILE_SIZE_PT, type Viewport } from "@glannau/core/geo/viewport";
 
-import { getShoreBandWidthsPt } from "../../mobile/src/basemap/basemapStyle";
-import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from "../../mobile/src/services/tileStore";
+import { getShoreBandWidthsPt } from "@/basemap/basemapStyle";
+import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from "@/services/tileStore";
 import {
   doBoxesOverlap,
   getOccupiedBoxes,

@@ -6,8 +6,8 @@ import {
   type BasemapColors,
   getShoreBandWidthsPt,
   SHORELINE_WIDTH_PT,
-} from "../../mobile/src/basemap/basemapStyle";
-import { TILE_SIZE_PX } from "../../mobile/src/services/tileStore";
+} from "@/basemap/basemapStyle";
+import { TILE_SIZE_PX } from "@/services/tileStore";
 import { createTextElement } from "./fonts";
 import { LINE_HEIGHT_PT, type PlacedLabel } from "./labels";
 

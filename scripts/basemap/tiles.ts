@@ -3,7 +3,7 @@ import path from "node:path";
 
 import { type Locality, localitySchema } from "@glannau/core/content/locality";
 
-import { BASEMAP_COLORS } from "../../mobile/src/basemap/basemapStyle";
+import { BASEMAP_COLORS } from "@/basemap/basemapStyle";
 import { readLand } from "../geography/sources";
 import { createTileArchive, getShortHash } from "./archive";
 import { createLabels } from "./labels";

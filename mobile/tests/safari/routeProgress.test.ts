@@ -61,6 +61,14 @@ it("stays on the outward leg when a fix drifts slightly nearer to the return leg
   );
 });
 
+it("stays on the return leg when a fix drifts slightly nearer to the outward leg", () => {
+  const previous = getRouteProgress(HAIRPIN_ROUTE, createFix(100, 310));
+
+  const progress = getRouteProgress(HAIRPIN_ROUTE, createFix(35, 300), previous);
+
+  expect(progress.remainingM).toBeCloseTo(300, 0);
+});
+
 it("moves to the return leg when the next fix is clearly on it", () => {
   const previous = getRouteProgress(HAIRPIN_ROUTE, createFix(0, 290));
 

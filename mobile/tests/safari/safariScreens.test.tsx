@@ -177,9 +177,9 @@ describe("the 360° viewer", () => {
     await pressControl("radio", "Changed");
     await pressControl("radio", "Now");
 
-    await act(async () => resolveRead(IMAGE_ARCHIVE));
+    await act(async () => resolveRead(zipSync({ "image.webp": Uint8Array.of(1) })));
 
-    expect(services.WebView.postedMessages.at(-1).imageUrl).toBe("bundled:porthor-now");
+    expect(services.WebView.postedMessages.at(-1).imageBase64).toBe("AID/");
   });
 
   it("restarts at the same angle after the page's process is terminated", async () => {
