@@ -1,5 +1,12 @@
 import type { Color } from "./color";
-import { addVectors, clamp, FULL_TURN_RAD, getLength, normalizeVector, type Vector } from "./math";
+import {
+  addVectors,
+  clampNumber,
+  FULL_TURN_RAD,
+  getLength,
+  normalizeVector,
+  type Vector,
+} from "./math";
 
 /** Lets an object overlap the ground just in front of its base. */
 const OCCLUSION_DISTANCE_RATIO = 0.85;
@@ -43,7 +50,11 @@ export class Canvas {
   }
 
   getRow(pitchRad: number): number {
-    return clamp(Math.floor((Math.PI / 2 - pitchRad) / this.pixelAngleRad), 0, this.height - 1);
+    return clampNumber(
+      Math.floor((Math.PI / 2 - pitchRad) / this.pixelAngleRad),
+      0,
+      this.height - 1,
+    );
   }
 
   getPixelIndex(direction: Vector): number {

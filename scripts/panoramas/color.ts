@@ -1,4 +1,4 @@
-import { clamp, interpolate } from "./math";
+import { clampNumber, interpolateNumber } from "./math";
 
 /** Channels run from 0 to 255. */
 export interface Color {
@@ -18,16 +18,16 @@ export function parseColor(hexColor: string): Color {
 export function mixColors(from: Color, to: Color, fraction: number): Color {
   if (fraction <= 0) return from;
   return {
-    red: interpolate(from.red, to.red, fraction),
-    green: interpolate(from.green, to.green, fraction),
-    blue: interpolate(from.blue, to.blue, fraction),
+    red: interpolateNumber(from.red, to.red, fraction),
+    green: interpolateNumber(from.green, to.green, fraction),
+    blue: interpolateNumber(from.blue, to.blue, fraction),
   };
 }
 
 export function createGradient(...hexColors: string[]): Gradient {
   const stops = hexColors.map(parseColor);
   return (fraction) => {
-    const position = clamp(fraction) * (stops.length - 1);
+    const position = clampNumber(fraction) * (stops.length - 1);
     const index = Math.min(Math.floor(position), stops.length - 2);
     return mixColors(stops[index], stops[index + 1], position - index);
   };

@@ -21,17 +21,17 @@ export function toRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
 }
 
-export function clamp(value: number, min = 0, max = 1): number {
+export function clampNumber(value: number, min = 0, max = 1): number {
   return Math.min(max, Math.max(min, value));
 }
 
-export function interpolate(from: number, to: number, fraction: number): number {
+export function interpolateNumber(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
 /** Eases from 0 where `value` is `start` to 1 where it is `end`. `start` may exceed `end`. */
 export function smoothStep(start: number, end: number, value: number): number {
-  const fraction = clamp((value - start) / (end - start));
+  const fraction = clampNumber((value - start) / (end - start));
   return fraction * fraction * (3 - 2 * fraction);
 }
 

@@ -1,5 +1,5 @@
 // Every function here is deterministic, and its values run from 0 to 1.
-import { getLength, interpolate, smoothStep } from "./math";
+import { getLength, interpolateNumber, smoothStep } from "./math";
 
 /** Returns the next number from `min` up to `max`. */
 export type GetRandom = (min?: number, max?: number) => number;
@@ -13,7 +13,7 @@ export function hashIntegers(x: number, y: number): number {
 
 export function createRandom(seed: number): GetRandom {
   let drawCount = 0;
-  return (min = 0, max = 1) => interpolate(min, max, hashIntegers(seed, drawCount++));
+  return (min = 0, max = 1) => interpolateNumber(min, max, hashIntegers(seed, drawCount++));
 }
 
 export function selectItem<Item>(items: readonly Item[], fraction: number): Item {
@@ -24,9 +24,9 @@ export function getNoise(x: number, y: number): number {
   const column = Math.floor(x);
   const row = Math.floor(y);
   const xWeight = smoothStep(0, 1, x - column);
-  return interpolate(
-    interpolate(hashIntegers(column, row), hashIntegers(column + 1, row), xWeight),
-    interpolate(hashIntegers(column, row + 1), hashIntegers(column + 1, row + 1), xWeight),
+  return interpolateNumber(
+    interpolateNumber(hashIntegers(column, row), hashIntegers(column + 1, row), xWeight),
+    interpolateNumber(hashIntegers(column, row + 1), hashIntegers(column + 1, row + 1), xWeight),
     smoothStep(0, 1, y - row),
   );
 }
@@ -34,7 +34,7 @@ export function getNoise(x: number, y: number): number {
 /** Noise of a view direction has no seam, and does not pinch at the poles. */
 export function getNoise3d(x: number, y: number, z: number): number {
   const layer = Math.floor(z);
-  return interpolate(
+  return interpolateNumber(
     getNoise(x + layer * 37.3, y + layer * 17.7),
     getNoise(x + (layer + 1) * 37.3, y + (layer + 1) * 17.7),
     smoothStep(0, 1, z - layer),

@@ -3,7 +3,7 @@ import type { Color } from "../color";
 import {
   FULL_TURN_RAD,
   getLength,
-  interpolate,
+  interpolateNumber,
   toDirection,
   toRadians,
   type Vector,
@@ -46,7 +46,7 @@ function traceColumn(
     for (; rowSlopes[row] * distanceM <= heightM; row--) {
       const nearClearanceM = rowSlopes[row] * nearDistanceM - nearHeightM;
       const farClearanceM = rowSlopes[row] * distanceM - heightM;
-      distancesM[row] = interpolate(
+      distancesM[row] = interpolateNumber(
         nearDistanceM,
         distanceM,
         nearClearanceM / (nearClearanceM - farClearanceM),

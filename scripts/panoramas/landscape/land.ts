@@ -6,7 +6,7 @@ import {
   mixColors,
   parseColor,
 } from "../color";
-import { clamp, smoothStep } from "../math";
+import { clampNumber, smoothStep } from "../math";
 import { getCellNoise, getFractalNoise, getNoise, hashIntegers } from "../noise";
 import type { Cover, VersionDesign } from "../scenes/sceneDesign";
 import { getCliffFraction, type Ground } from "../terrain/terrain";
@@ -75,7 +75,7 @@ function getVegetationColor(ground: Ground, version: VersionDesign): Color {
     : getOpenLandColor(ground, version);
   return light > 0
     ? mixColors(color, SUNLIGHT, light * 0.6)
-    : mixColors(color, SHADE, clamp(-light * 0.7, 0, 0.55));
+    : mixColors(color, SHADE, clampNumber(-light * 0.7, 0, 0.55));
 }
 
 export function getLandColor(ground: Ground, version: VersionDesign): Color {

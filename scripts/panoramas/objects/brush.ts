@@ -2,10 +2,10 @@ import type { Canvas } from "../canvas";
 import { applyHaze, type Color, parseColor } from "../color";
 import {
   addVectors,
-  clamp,
+  clampNumber,
   getDotProduct,
   getLength,
-  interpolate,
+  interpolateNumber,
   normalizeVector,
   smoothStep,
   type Vector,
@@ -59,14 +59,15 @@ export function drawStroke(canvas: Canvas, stroke: Stroke): void {
       const x = direction.x - start.x;
       const y = direction.y - start.y;
       const z = direction.z - start.z;
-      const fraction = clamp((x * span.x + y * span.y + z * span.z) / squaredLength);
+      const fraction = clampNumber((x * span.x + y * span.y + z * span.z) / squaredLength);
       const offsetRad = getLength(
         x - span.x * fraction,
         y - span.y * fraction,
         z - span.z * fraction,
       );
       const coverage =
-        (interpolate(startRadiusRad, endRadiusRad, fraction) - offsetRad) / pixelAngleRad + 0.5;
+        (interpolateNumber(startRadiusRad, endRadiusRad, fraction) - offsetRad) / pixelAngleRad +
+        0.5;
       if (coverage > 0) canvas.blendPixel(pixelIndex, color, Math.min(1, coverage));
     },
   );
@@ -96,7 +97,7 @@ export function drawLine(
 export function drawShadow(canvas: Canvas, center: Vector, radiusM: number, opacity: number): void {
   const dropM = center.z - canvas.eye.z;
   const distanceM = canvas.getDistanceToM(center);
-  const coneRadiusRad = Math.asin(clamp(radiusM / distanceM));
+  const coneRadiusRad = Math.asin(clampNumber(radiusM / distanceM));
   canvas.visitCone(
     canvas.getDirectionTo(center),
     coneRadiusRad,

@@ -1,4 +1,4 @@
-import { clamp, FULL_TURN_RAD, getLength, interpolate, type Point } from "../math";
+import { clampNumber, FULL_TURN_RAD, getLength, interpolateNumber, type Point } from "../math";
 
 const MIN_DISTANCE_M = 1;
 export const MAX_DISTANCE_M = 28_000;
@@ -13,7 +13,7 @@ interface GridPosition {
 export function toGridPosition({ x, y }: Point): GridPosition {
   return {
     bearingFraction: Math.atan2(x, y) / FULL_TURN_RAD + 0.5,
-    distanceFraction: clamp(Math.log(getLength(x, y) / MIN_DISTANCE_M) / LOG_DISTANCE_RANGE),
+    distanceFraction: clampNumber(Math.log(getLength(x, y) / MIN_DISTANCE_M) / LOG_DISTANCE_RANGE),
   };
 }
 
@@ -44,9 +44,9 @@ export class PolarGrid {
     const ringWeight = distanceFraction * (ringCount - 1) - ring;
     const leftIndex = (ray % rayCount) * ringCount + ring;
     const rightIndex = ((ray + 1) % rayCount) * ringCount + ring;
-    return interpolate(
-      interpolate(values[leftIndex], values[leftIndex + 1], ringWeight),
-      interpolate(values[rightIndex], values[rightIndex + 1], ringWeight),
+    return interpolateNumber(
+      interpolateNumber(values[leftIndex], values[leftIndex + 1], ringWeight),
+      interpolateNumber(values[rightIndex], values[rightIndex + 1], ringWeight),
       bearingFraction * rayCount - ray,
     );
   }

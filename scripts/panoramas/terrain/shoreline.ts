@@ -8,7 +8,7 @@ import type { Coordinate, LatLon } from "@glannau/core/geo/geometry";
 import { isPointInRing } from "@glannau/core/geo/lines";
 
 import { readLand } from "../../geography/sources";
-import { clamp, getLength, interpolate, type Point } from "../math";
+import { clampNumber, getLength, interpolateNumber, type Point } from "../math";
 import { MAX_DISTANCE_M, PolarGrid } from "./polarGrid";
 
 /** Distances shrink and bearings stay true, so that hills and cliffs look as tall as they do to a visitor. */
@@ -35,15 +35,15 @@ export function toGroundPoint({ lat, lon }: LatLon, viewpoint: LatLon): Point {
 function enlargeBardsey(ring: Coordinate[]): Coordinate[] {
   if (!isPointInRing(BARDSEY_SUMMIT, ring)) return ring;
   return ring.map(([lon, lat]) => [
-    interpolate(BARDSEY_SUMMIT.lon, lon, BARDSEY_SCALE),
-    interpolate(BARDSEY_SUMMIT.lat, lat, BARDSEY_SCALE),
+    interpolateNumber(BARDSEY_SUMMIT.lon, lon, BARDSEY_SCALE),
+    interpolateNumber(BARDSEY_SUMMIT.lat, lat, BARDSEY_SCALE),
   ]);
 }
 
 function getSegmentDistanceM({ x, y }: Point, start: Point, end: Point): number {
   const spanX = end.x - start.x;
   const spanY = end.y - start.y;
-  const fraction = clamp(
+  const fraction = clampNumber(
     ((x - start.x) * spanX + (y - start.y) * spanY) /
       (spanX * spanX + spanY * spanY + Number.EPSILON),
   );

@@ -1,9 +1,9 @@
 import {
-  clamp,
+  clampNumber,
   getDistance,
   getDotProduct,
   getLength,
-  interpolate,
+  interpolateNumber,
   normalizeVector,
   type Point,
   smoothStep,
@@ -75,7 +75,7 @@ function createInlandHeightField({ viewpoint }: SceneDesign): (point: Point) => 
   const hillHeightsM = new PolarGrid(900, 500, (point) => {
     const distanceM = getLength(point.x, point.y);
     const warpSizeM = 120 + distanceM * 0.03;
-    const warpStrength = interpolate(0.28, 0.85, smoothStep(2600, 6000, distanceM));
+    const warpStrength = interpolateNumber(0.28, 0.85, smoothStep(2600, 6000, distanceM));
     const warp =
       1 + warpStrength * (getFractalNoise(point.x / warpSizeM, point.y / warpSizeM) - 0.5);
     // Summing squares joins neighbouring hills without stacking them.
@@ -132,7 +132,7 @@ export function createTerrain(design: SceneDesign): Terrain {
     const position = toGridPosition(point);
     const shoreDistanceM = shoreDistancesM.getValue(position);
     const beachWeight = beachWeights.getValue(position);
-    const cliffFraction = clamp(getCliffFraction(shoreDistanceM, beachWeight));
+    const cliffFraction = clampNumber(getCliffFraction(shoreDistanceM, beachWeight));
     if (cliffFraction === 0) return 0;
 
     const inlandHeightM = getInlandHeightM(point);
@@ -142,8 +142,8 @@ export function createTerrain(design: SceneDesign): Terrain {
       (0.8 + 0.4 * getNoise(point.x / 55, point.y / 55));
     const slopeFraction =
       (shoreDistanceM - BEACH_WIDTH_M * beachWeight) / (inlandHeightM * (0.8 + 2 * beachWeight));
-    const slopeHeightM = interpolate(inlandHeightM, cliffHeightM, Math.exp(-slopeFraction));
-    const heightM = interpolate(
+    const slopeHeightM = interpolateNumber(inlandHeightM, cliffHeightM, Math.exp(-slopeFraction));
+    const heightM = interpolateNumber(
       slopeHeightM,
       design.knoll.heightM,
       getKnollWeight(point, design.knoll),
