@@ -61,5 +61,6 @@ export function createFakeServer() {
     dropNextResponse,
     postedReports,
     postedPhotoIds,
+    getPostedValues: (field) => postedReports.map((report) => report[field]),
   };
 }

@@ -11,6 +11,7 @@ import { createFakeServer } from "./fakeServer";
 
 export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 export const getReport = (localId) => reportRepository.findReport(localId);
+export const getStatuses = (...localIds) => localIds.map((localId) => getReport(localId).status);
 
 export async function submitNewReport(localId, overrides = {}) {
   const values = createValues(overrides);
