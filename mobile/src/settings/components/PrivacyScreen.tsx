@@ -1,15 +1,32 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { NavigationHeader } from "@/ui/Header";
-import { MarkdownText } from "@/ui/MarkdownText";
-import { ScrollScreen } from "@/ui/Screen";
+import { ContentImage } from "@/content/components/ContentImage";
+import { AppText } from "@/ui/AppText";
+import { DetailScreen } from "@/ui/DetailScreen";
+
+import { PrivacySection } from "./PrivacySection";
+import { PrivacySummary } from "./PrivacySummary";
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollScreen header={<NavigationHeader title={t("privacy.title")} />}>
-      <MarkdownText markdown={t("privacy.body")} />
-    </ScrollScreen>
+    <DetailScreen
+      title={t("privacy.title")}
+      picture={<ContentImage illustrationId="hermit-crab" style={styles.picture} />}
+    >
+      <AppText role="heading" variant="compactTitle">
+        {t("privacy.title")}
+      </AppText>
+      <PrivacySummary />
+      <PrivacySection topic="location" />
+      <PrivacySection topic="reports" />
+      <PrivacySection topic="choices" />
+    </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 4 / 3 },
+});
