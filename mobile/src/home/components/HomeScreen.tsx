@@ -32,7 +32,7 @@ export function HomeScreen(): ReactElement {
       <HomeHeader position={position} />
       <View style={styles.content}>
         <CurrentZoneBanner />
-        <NoticeList />
+        <NoticeList isCompact />
         <Grid columnCount={columnCount} gap={8}>
           <MapTile position={position} />
           <PictureTile

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ContentImage } from "@/content/components/ContentImage";
 import { ContentText } from "@/content/components/ContentText";
 import { useContentItem } from "@/content/contentStore";
 import { useContentText } from "@/content/useContentText";
@@ -14,7 +15,15 @@ import { Card, Divider } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { Tag, TagList } from "@/ui/Tag";
 
-export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
+import { NoticeMap } from "./NoticeMap";
+
+interface NoticeCardProps {
+  notice: Notice;
+  /** Omits the picture and the map, and uses smaller text. */
+  isCompact?: boolean;
+}
+
+export function NoticeCard({ notice, isCompact }: NoticeCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const getText = useContentText();
@@ -24,6 +33,13 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
 
   return (
     <Card>
+      {!isCompact && (
+        <ContentImage
+          illustrationId={zone?.speciesIds[0] ?? "coast"}
+          fallbackIcon="bullhorn-outline"
+          style={styles.picture}
+        />
+      )}
       <View style={styles.content}>
         <TagList>
           <Tag tone="warning" icon="bullhorn-outline" label={t("notices.label")} />
@@ -32,12 +48,22 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
             label={t("notices.until", { date: formatDayAndMonth(lastDate, "short", language) })}
           />
         </TagList>
-        <ContentText role="heading" variant="name" item={notice} field="title" />
-        <ContentText variant="secondary" color="textSecondary" item={notice} field="body" />
+        <ContentText
+          role="heading"
+          variant={isCompact ? "name" : "heading"}
+          item={notice}
+          field="title"
+        />
+        <ContentText
+          variant={isCompact ? "secondary" : "body"}
+          color="textSecondary"
+          item={notice}
+          field="body"
+        />
       </View>
       {zone && (
         <>
-          <Divider />
+          {isCompact ? <Divider /> : <NoticeMap zone={zone} />}
           <ListRow
             icon="map-marker-outline"
             title={getText(zone, "name")}
@@ -49,4 +75,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 8, padding: 16 } });
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 3 / 2 },
+  content: { gap: 8, padding: 16 },
+});
