@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
 import { Button, type ButtonProps } from "./Button";
-import { Icon, type IconName } from "./Icon";
-import { createThemedStyles, radii, useTheme } from "./theme";
+import { EmptyStatePicture } from "./EmptyStatePicture";
+import type { IconName } from "./Icon";
+import { IconDisc } from "./IconDisc";
+import { useTheme } from "./theme";
+import { useIsLargeText } from "./useLayout";
 
 interface EmptyStateProps {
   icon: IconName;
@@ -15,12 +18,10 @@ interface EmptyStateProps {
 
 /** An empty, failed or not-found state: what happened, and what to do next. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
-  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={44} />
-      </View>
+      {isLargeText ? <IconDisc icon={icon} /> : <EmptyStatePicture icon={icon} />}
       <AppText role="heading" variant="heading" style={styles.text}>
         {title}
       </AppText>
@@ -33,7 +34,6 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 }
 
 export function LoadingState({ message }: { message: string }): ReactElement {
-  const styles = useStyles();
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
@@ -45,23 +45,14 @@ export function LoadingState({ message }: { message: string }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: 8,
-    paddingVertical: 32,
-  },
-  iconCircle: {
-    width: 96,
-    height: 96,
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: 12,
-    borderRadius: radii.round,
-    backgroundColor: colors.primaryContainer,
+    paddingVertical: 20,
   },
   text: { width: "100%", maxWidth: 320, textAlign: "center" },
-  action: { marginTop: 16 },
-}));
+  action: { minWidth: 160, marginTop: 16 },
+});

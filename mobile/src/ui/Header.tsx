@@ -61,7 +61,13 @@ export function LargeTitle({ title, trailing }: HeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 52, flexDirection: "row", alignItems: "center", paddingHorizontal: 8 },
+  bar: {
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+  },
   side: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TARGET_SIZE },
   trailingSide: { alignItems: "flex-end" },
   barTitle: { flexShrink: 1, textAlign: "center", fontSize: 17 },

@@ -3,7 +3,7 @@ import { StyleSheet, Switch, View } from "react-native";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
-import { useTheme } from "./theme";
+import { applyOpacity, useTheme } from "./theme";
 import { lightTheme } from "./themeColors";
 import { Touchable } from "./Touchable";
 import { useIsLargeText } from "./useLayout";
@@ -55,7 +55,11 @@ export function ListRow({ onPress, trailing, ...content }: ListRowProps): ReactE
   return (
     <Touchable role="button" label={getRowLabel(content)} onPress={onPress} style={styles.row}>
       <RowContent {...content} />
-      {trailing ?? <Icon name="chevron-right" color="textSecondary" />}
+      {trailing ?? (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color="textSecondary" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -82,7 +86,7 @@ export function SwitchRow({
         value={isOn}
         disabled={isDisabled}
         onValueChange={onChange}
-        trackColor={{ true: colors.primary, false: colors.textSecondary }}
+        trackColor={{ true: colors.primary, false: applyOpacity(colors.textSecondary, 0.7) }}
         thumbColor={lightTheme.colors.surface}
       />
     </View>
@@ -123,4 +127,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1, gap: 1 },
+  // Gives the glyph's side bearings to the text.
+  chevron: { marginHorizontal: -6 },
 });

@@ -52,5 +52,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
   topBar: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: "box-none" },
-  opaque: { backgroundColor: colors.background, pointerEvents: "auto" },
+  opaque: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
+    pointerEvents: "auto",
+  },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from "react";
+import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { View } from "react-native";
 import {
   KeyboardAwareScrollView,
@@ -52,6 +52,7 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const paddingBottom = SCREEN_MARGIN + (footer ? 0 : insets.bottom);
   return (
     <Screen header={header} footer={footer}>
@@ -61,9 +62,11 @@ export function ScrollScreen({
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
       >
         {children}
       </KeyboardAwareScrollView>
+      {isScrolled && <View style={styles.topDivider} />}
     </Screen>
   );
 }
@@ -72,6 +75,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: 16, paddingTop: 8, paddingHorizontal: SCREEN_MARGIN },
+  topDivider: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.border,
+  },
   footer: {
     gap: 8,
     paddingTop: 12,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { applyOpacity, radii, type Tone, tones, useTheme } from "./theme";
+import { useIsLargeText } from "./useLayout";
 
 interface TagProps {
   label: string;
@@ -16,11 +17,12 @@ interface TagProps {
 /** A small read-only label, such as a habitat or a report's status. */
 export function Tag({ label, icon, tone = "info", tint }: TagProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = tones[tone];
   const backgroundColor = tint ? applyOpacity(tint, 0.14) : colors[background];
   return (
     <View style={[styles.tag, { backgroundColor }]}>
-      {icon && <Icon name={icon} size={15} color={foreground} tint={tint} />}
+      {icon && <Icon name={icon} size={isLargeText ? 20 : 15} color={foreground} tint={tint} />}
       <AppText variant="captionStrong" color={tint ? "text" : foreground} style={styles.label}>
         {label}
       </AppText>

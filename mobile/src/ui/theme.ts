@@ -4,6 +4,8 @@ import { type ColorRole, darkTheme, lightTheme, type Theme } from "./themeColors
 
 export const SCREEN_MARGIN = 20;
 export const MIN_TARGET_SIZE = 44;
+/** Limits text that floats over a map. At a larger scale it would hide the map on a small screen. */
+export const MAX_OVERLAY_TEXT_SCALE = 1.4;
 export const radii = { tag: 10, thumbnail: 12, button: 16, card: 18, sheet: 26, round: 999 };
 
 export const fonts = {

@@ -6,12 +6,10 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/ui/AppText";
 import { Icon } from "@/ui/Icon";
-import { createThemedStyles, MIN_TARGET_SIZE, radii } from "@/ui/theme";
+import { createThemedStyles, MAX_OVERLAY_TEXT_SCALE, MIN_TARGET_SIZE, radii } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { useIsLargeText } from "@/ui/useLayout";
 import { ZoneIcon } from "@/zones/components/ZoneIcon";
-
-import { MAX_OVERLAY_TEXT_SCALE } from "../overlayTextScale";
 
 interface CurrentZoneCardProps {
   zone: Zone;

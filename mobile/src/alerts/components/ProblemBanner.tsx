@@ -6,12 +6,11 @@ import { AppText } from "@/ui/AppText";
 import { Banner } from "@/ui/Banner";
 import { Icon, type IconName } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
-import { createThemedStyles, MIN_TARGET_SIZE, radii } from "@/ui/theme";
+import { createThemedStyles, MAX_OVERLAY_TEXT_SCALE, MIN_TARGET_SIZE, radii } from "@/ui/theme";
 import { runUserAction } from "@/ui/toast";
 import { Touchable } from "@/ui/Touchable";
 import { useIsLargeText } from "@/ui/useLayout";
 
-import { MAX_OVERLAY_TEXT_SCALE } from "../overlayTextScale";
 import type { PermissionProblem } from "../permissionProblem";
 import { resolveProblem } from "../resolveProblem";
 

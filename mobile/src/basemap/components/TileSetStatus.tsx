@@ -4,10 +4,34 @@ import { View } from "react-native";
 
 import { AppText } from "@/ui/AppText";
 import { Button } from "@/ui/Button";
+import { Icon, type IconName } from "@/ui/Icon";
 import { ProgressBar } from "@/ui/ProgressBar";
-import { createThemedStyles, radii, SCREEN_MARGIN, useTheme } from "@/ui/theme";
+import { createThemedStyles, MAX_OVERLAY_TEXT_SCALE, radii, useTheme } from "@/ui/theme";
+import type { ColorRole } from "@/ui/themeColors";
 
 import { prepareTileSets, useTileSet } from "../tileSets";
+
+interface StatusMessageProps {
+  icon: IconName;
+  color: ColorRole;
+  text: string;
+}
+
+function StatusMessage({ icon, color, text }: StatusMessageProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.message}>
+      <Icon name={icon} color={color} />
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+        style={styles.messageText}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
 
 /** Floats over a map while the bundled basemap is being unpacked, or if that failed. */
 export function TileSetStatus({ topInset }: { topInset: number }): ReactElement {
@@ -21,13 +45,17 @@ export function TileSetStatus({ topInset }: { topInset: number }): ReactElement 
     <View style={[styles.container, { top: topInset }]}>
       {status === "unpacking" && (
         <View style={styles.card}>
-          <AppText variant="captionStrong">{t("basemap.preparing")}</AppText>
+          <StatusMessage icon="map-clock-outline" color="primary" text={t("basemap.preparing")} />
           <ProgressBar label={t("basemap.preparing")} fraction={unpackedPercentage / 100} />
         </View>
       )}
       {status === "failed" && !isFailureDismissed && (
         <View role="alert" style={styles.card}>
-          <AppText variant="captionStrong">{t("basemap.preparationFailed")}</AppText>
+          <StatusMessage
+            icon="alert-circle-outline"
+            color="error"
+            text={t("basemap.preparationFailed")}
+          />
           <View style={styles.actions}>
             <Button
               isCompact
@@ -50,14 +78,12 @@ export function TileSetStatus({ topInset }: { topInset: number }): ReactElement 
 const useStyles = createThemedStyles(({ colors, shadow }) => ({
   container: {
     position: "absolute",
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
-    marginTop: 12,
+    left: 16,
+    right: 16,
+    marginTop: 4,
     pointerEvents: "box-none",
   },
   card: {
-    alignSelf: "center",
-    maxWidth: "100%",
     gap: 8,
     paddingHorizontal: 16,
     paddingVertical: 12,
@@ -65,5 +91,7 @@ const useStyles = createThemedStyles(({ colors, shadow }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadow,
   },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: 4 },
+  message: { flexDirection: "row", alignItems: "center", gap: 10 },
+  messageText: { flex: 1 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 }));

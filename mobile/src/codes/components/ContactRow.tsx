@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/ui/AppText";
-import { Icon } from "@/ui/Icon";
-import { createThemedStyles, radii } from "@/ui/theme";
+import { IconDisc } from "@/ui/IconDisc";
 import { Touchable } from "@/ui/Touchable";
 import { useIsLargeText } from "@/ui/useLayout";
 import { dialNumber } from "@/zones/dialNumber";
@@ -13,7 +12,6 @@ import type { Contact } from "../contacts";
 
 export function ContactRow({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { id, phoneNumber } = contact;
   const situation = t(`codes.call.contacts.${id}.situation`);
@@ -34,16 +32,12 @@ export function ContactRow({ contact }: { contact: Contact }): ReactElement {
           {phoneNumber}
         </AppText>
       </View>
-      {!isLargeText && (
-        <View style={styles.iconDisc}>
-          <Icon name="phone" />
-        </View>
-      )}
+      {!isLargeText && <IconDisc icon="phone" />}
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
@@ -52,5 +46,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 12,
   },
   text: { flex: 1, gap: 1 },
-  iconDisc: { padding: 11, borderRadius: radii.round, backgroundColor: colors.primaryContainer },
-}));
+});

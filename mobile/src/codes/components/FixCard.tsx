@@ -71,12 +71,12 @@ export function FixCard({ fix }: { fix: Fix }): ReactElement {
         <PositionField label={t("codes.call.position.gridReference")} values={[gridReference]} />
       )}
       {locality && (
-        <AppText variant="secondary">
-          {t("codes.call.position.locality", {
-            name: getText(locality, "name"),
-            distance: formatDistance(getDistanceM(fix, locality)),
-          })}
-        </AppText>
+        <View accessible>
+          <AppText variant="caption" color="textSecondary">
+            {t("codes.call.position.locality")}
+          </AppText>
+          <AppText variant="bodyStrong">{`${getText(locality, "name")} (${formatDistance(getDistanceM(fix, locality))})`}</AppText>
+        </View>
       )}
       <AppText variant="caption" color="textSecondary">
         {t("codes.call.position.accuracy", {

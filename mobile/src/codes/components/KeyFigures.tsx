@@ -31,7 +31,7 @@ export function KeyFigures({ figures }: { figures: Code["keyFigures"] }): ReactE
 const useStyles = createThemedStyles(({ colors }) => ({
   list: { gap: 2, overflow: "hidden", borderRadius: radii.card },
   figure: { paddingHorizontal: 16, paddingVertical: 12, backgroundColor: colors.primaryContainer },
-  row: { flexDirection: "row", alignItems: "center", gap: 8 },
+  row: { flexDirection: "row", alignItems: "center", gap: 12 },
   value: { width: 118, flexShrink: 0 },
   label: { flexShrink: 1 },
 }));

@@ -44,6 +44,7 @@ export function RelatedZones({ code }: { code: Code }): ReactElement | null {
           onClose={() => setSelectedType(undefined)}
         >
           <ZoneList
+            isTypeHidden
             zones={sortByName(selectedGroup.zones, language)}
             onSelect={(zoneId) => router.push(`/zones/${zoneId}`)}
           />

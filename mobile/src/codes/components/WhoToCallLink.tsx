@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/ui/Card";
-import { Icon } from "@/ui/Icon";
+import { IconDisc } from "@/ui/IconDisc";
 import { ListRow } from "@/ui/ListRow";
 
 export function WhoToCallLink(): ReactElement {
@@ -11,7 +11,7 @@ export function WhoToCallLink(): ReactElement {
   return (
     <Card>
       <ListRow
-        leading={<Icon name="lifebuoy" size={30} color="error" />}
+        leading={<IconDisc icon="lifebuoy" tone="error" />}
         title={t("codes.call.title")}
         subtitle={t("codes.call.summary")}
         onPress={() => router.push("/who-to-call")}

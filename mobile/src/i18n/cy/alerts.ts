@@ -83,5 +83,6 @@ export const alerts: WelshStrings<typeof english> = {
       "Pan fydd yr ap ar gau, gall rhybuddion fod funudau’n hwyr, ac efallai na ddônt o gwbl ar y môr. Ar y dŵr, cychwynnwch daith o’r map.",
     lastCheck: "Gwiriad lleoliad diwethaf",
     neverChecked: "Ddim eto",
+    zoneTypes: "Dewiswch eich rhybuddion",
   },
 };

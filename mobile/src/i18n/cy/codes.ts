@@ -34,7 +34,7 @@ export const codes: WelshStrings<typeof english> = {
       title: "Eich lleoliad, i’w ddarllen yn uchel",
       gridReference: "Cyfeirnod grid",
       coordinates: "Lledred a hydred",
-      locality: "Y lle agosaf: {{name}} ({{distance}})",
+      locality: "Y lle agosaf",
       accuracy: "GPS ±{{accuracyM}} m · {{date}}, {{time}}",
       stale: "Dyma eich lleoliad hysbys diwethaf. Efallai eich bod wedi symud ers hynny.",
       waiting: "Yn chwilio am eich lleoliad. Peidiwch ag aros amdano mewn argyfwng.",
@@ -64,7 +64,7 @@ export const codes: WelshStrings<typeof english> = {
     contacts: {
       marineRescue: {
         situation: "Morlo, dolffin, morfil neu grwban môr",
-        name: "British Divers Marine Life Rescue, 24 awr",
+        name: "British Divers Marine Life Rescue, 24\u00A0awr",
       },
       rspca: { situation: "Aderyn sâl neu wedi’i anafu", name: "RSPCA" },
       strandings: {

@@ -28,7 +28,7 @@ export const map: WelshStrings<typeof english> = {
     title: "Map sylfaen",
     automatic: {
       name: "Awtomatig",
-      description: "Map eich ffôn ar-lein, a map yr arfordir all-lein.",
+      description: "Map eich ffôn ar-\u2060lein, a map yr arfordir all-\u2060lein.",
     },
     bundled: {
       name: "Map yr arfordir",

@@ -76,5 +76,6 @@ export const alerts = {
       "With the app closed, alerts may be minutes late and may not arrive at sea. On the water, start a trip from the map.",
     lastCheck: "Position last checked",
     neverChecked: "Not yet",
+    zoneTypes: "Choose your alerts",
   },
 };

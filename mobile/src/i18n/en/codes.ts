@@ -27,7 +27,7 @@ export const codes = {
       title: "Your position, to read out",
       gridReference: "Grid reference",
       coordinates: "Latitude and longitude",
-      locality: "Nearest named place: {{name}} ({{distance}})",
+      locality: "Nearest named place",
       accuracy: "GPS ±{{accuracyM}} m · {{date}}, {{time}}",
       stale: "This is your last known position. You may have moved since.",
       waiting: "Finding your position. Don’t wait for it in an emergency.",
@@ -53,7 +53,7 @@ export const codes = {
     contacts: {
       marineRescue: {
         situation: "Seal, dolphin, whale or turtle",
-        name: "British Divers Marine Life Rescue, 24 hours",
+        name: "British Divers Marine Life Rescue, 24\u00A0hours",
       },
       rspca: { situation: "Sick or injured bird", name: "RSPCA" },
       strandings: {

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     gap: 10,
     pointerEvents: "box-none",
   },
-  bottomRow: { gap: 6, alignItems: "flex-end", marginTop: "auto" },
+  bottomRow: { gap: 8, alignItems: "flex-end", marginTop: "auto" },
   tripButton: { flexShrink: 1 },
   // Stacks its buttons where the trip button leaves room for only one.
   buttonGroup: {

@@ -9,7 +9,7 @@ import { toFormikValidate } from "zod-formik-adapter";
 
 import { updatePreferences, usePreferences } from "@/preferences/preferencesStore";
 import { getServices } from "@/services/services";
-import { AppText } from "@/ui/AppText";
+import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { NavigationHeader } from "@/ui/Header";
 import { navigateBack } from "@/ui/navigateBack";
@@ -72,7 +72,7 @@ export function ContactDetailsScreen(): ReactElement {
       header={<NavigationHeader title={t("settings.contact.title")} onBack={handleBack} />}
     >
       <Stack.Screen options={{ gestureEnabled: !form.dirty }} />
-      <AppText color="textSecondary">{t("settings.contact.explanation")}</AppText>
+      <Banner icon="cellphone-lock" message={t("settings.contact.explanation")} />
       <TextField
         label={t("settings.contact.name")}
         value={form.values.contactName}

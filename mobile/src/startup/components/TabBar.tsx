@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useUnsentReportCount } from "@/reports/reportStore";
 import { AppText } from "@/ui/AppText";
@@ -16,6 +16,9 @@ const TABS = {
   reports: { labelKey: "common.tabs.reports", icon: "clipboard-text" },
   settings: { labelKey: "common.tabs.settings", icon: "cog" },
 } as const;
+
+/** Below this window width, the Welsh labels need a smaller font to stay apart. */
+const MIN_REGULAR_WIDTH = 360;
 
 type TabName = keyof typeof TABS;
 
@@ -32,6 +35,7 @@ interface TabProps {
 function Tab({ name, isSelected, unsentCount, onPress }: TabProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const { labelKey, icon } = TABS[name];
   const title = t(labelKey);
   const color = isSelected ? "primary" : "textSecondary";
@@ -56,7 +60,7 @@ function Tab({ name, isSelected, unsentCount, onPress }: TabProps): ReactElement
       <AppText
         allowFontScaling={false}
         color={color}
-        style={[styles.title, isSelected && styles.selectedTitle]}
+        style={[styles.title, isNarrow && styles.narrowTitle, isSelected && styles.selectedTitle]}
       >
         {title}
       </AppText>
@@ -88,6 +92,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: "row",
+    paddingHorizontal: 4,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
@@ -101,6 +106,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: 6,
   },
   title: { minWidth: 48, textAlign: "center", fontSize: 11.5, lineHeight: 16 },
+  narrowTitle: { minWidth: 36, fontSize: 11 },
   selectedTitle: { fontFamily: fonts.bold },
   badge: {
     position: "absolute",

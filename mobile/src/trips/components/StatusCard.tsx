@@ -5,11 +5,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { MAX_OVERLAY_TEXT_SCALE } from "@/alerts/overlayTextScale";
 import { formatDistance } from "@/i18n/formatDistance";
 import { AppText, type AppTextProps } from "@/ui/AppText";
 import { Icon, type IconName } from "@/ui/Icon";
-import { createThemedStyles, useTheme } from "@/ui/theme";
+import { createThemedStyles, MAX_OVERLAY_TEXT_SCALE, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { useAnnouncement } from "@/ui/useAnnouncement";
 import { useIsLargeText } from "@/ui/useLayout";

@@ -33,9 +33,9 @@ export function TripButton(): ReactElement {
   return (
     <>
       {isLargeText ? (
-        <IconButton variant="primary" style={[styles.floating, styles.icon]} {...buttonProps} />
+        <IconButton variant="primary" style={styles.floating} {...buttonProps} />
       ) : (
-        <Button style={styles.floating} {...buttonProps} />
+        <Button style={[styles.floating, styles.labelled]} {...buttonProps} />
       )}
       {isSheetOpen && (
         <StartTripSheet onStarted={handleStarted} onClose={() => setIsSheetOpen(false)} />
@@ -45,6 +45,12 @@ export function TripButton(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ shadow }) => ({
-  floating: { flexShrink: 1, borderRadius: radii.round, boxShadow: shadow },
-  icon: { width: 56, height: 56 },
+  floating: {
+    flexShrink: 1,
+    minWidth: 48,
+    minHeight: 48,
+    borderRadius: radii.round,
+    boxShadow: shadow,
+  },
+  labelled: { paddingHorizontal: 16 },
 }));

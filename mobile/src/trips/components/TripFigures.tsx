@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/ui/AppText";
+import { MAX_OVERLAY_TEXT_SCALE } from "@/ui/theme";
 
 import { formatDuration } from "../tripStatus";
 import { type Motion, MPS_PER_KNOT } from "../velocity";
@@ -22,13 +23,21 @@ function TripFigure({ label, value, unit }: TripFigureProps): ReactElement {
   const spokenValue = value ? `${value} ${unitName}`.trim() : t("trips.figures.unknown");
   return (
     <View accessible role="group" aria-label={`${label}: ${spokenValue}`} style={styles.figure}>
-      <AppText variant="secondary" color="textSecondary">
+      <AppText
+        variant="secondary"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+      >
         {label}
       </AppText>
       <View style={styles.value}>
         <AppText variant="figure">{value ?? UNKNOWN_VALUE}</AppText>
         {value && unit && (
-          <AppText variant="secondary" color="textSecondary">
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+          >
             {t(`trips.units.${unit}.symbol`)}
           </AppText>
         )}
@@ -64,6 +73,6 @@ export function TripFigures({ motion, durationMs }: TripFiguresProps): ReactElem
 
 const styles = StyleSheet.create({
   figures: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  figure: { flexGrow: 1, minWidth: "30%" },
+  figure: { flexGrow: 1, minWidth: "25%" },
   value: { flexDirection: "row", alignItems: "baseline", gap: 4 },
 });

@@ -10,7 +10,7 @@ import { AppText } from "@/ui/AppText";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { navigateBack } from "@/ui/navigateBack";
-import { createThemedStyles, radii, SCREEN_MARGIN } from "@/ui/theme";
+import { createThemedStyles, MAX_OVERLAY_TEXT_SCALE, radii, SCREEN_MARGIN } from "@/ui/theme";
 import { runUserAction } from "@/ui/toast";
 
 import { useTripProblem } from "../hooks/useTripProblem";
@@ -43,7 +43,12 @@ export function TripPanel({ children }: { children: ReactNode }): ReactElement {
       {children}
       <View style={styles.battery}>
         <Icon name="battery-alert-variant-outline" size={16} color="textSecondary" />
-        <AppText variant="caption" color="textSecondary" style={styles.batteryText}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+          style={styles.batteryText}
+        >
           {t("common.batteryWarning")}
         </AppText>
       </View>

@@ -14,17 +14,25 @@ const PAGE_SIZE = 25;
 interface ZoneListProps {
   zones: readonly Zone[];
   onSelect: (zoneId: string) => void;
+  /** For a list whose heading already names the zone type. */
+  isTypeHidden?: boolean;
 }
 
 /** Lists `zones` in the given order, with their season state on the planning date. */
-export function ZoneList({ zones, onSelect }: ZoneListProps): ReactElement {
+export function ZoneList({ zones, onSelect, isTypeHidden }: ZoneListProps): ReactElement {
   const { t } = useTranslation();
   const date = usePlanningDate();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   return (
     <CardList>
       {zones.slice(0, rowCount).map((zone) => (
-        <ZoneRow key={zone.id} zone={zone} date={date} onPress={() => onSelect(zone.id)} />
+        <ZoneRow
+          key={zone.id}
+          zone={zone}
+          date={date}
+          isTypeHidden={isTypeHidden}
+          onPress={() => onSelect(zone.id)}
+        />
       ))}
       {zones.length > rowCount && (
         <Button

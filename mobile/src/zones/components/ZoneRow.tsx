@@ -16,18 +16,20 @@ interface ZoneRowProps {
   /** The date whose season state the row shows. */
   date: LocalDate;
   onPress: () => void;
+  isTypeHidden?: boolean;
 }
 
-export function ZoneRow({ zone, date, onPress }: ZoneRowProps): ReactElement {
+export function ZoneRow({ zone, date, onPress, isTypeHidden }: ZoneRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const getText = useContentText();
   const typeName = t(`zones.types.${zone.type}.name`);
+  const seasonState = formatSeasonState(zone, date, language);
   return (
     <ListRow
       leading={<ZoneIcon type={zone.type} isOutlined={!isInSeason(zone, date)} />}
       title={getText(zone, "name")}
-      subtitle={`${typeName} · ${formatSeasonState(zone, date, language)}`}
+      subtitle={isTypeHidden ? seasonState : `${typeName}\n${seasonState}`}
       onPress={onPress}
     />
   );
