@@ -56,13 +56,15 @@ describe("the log", () => {
     expect(logLines.join()).not.toMatch(/51\.73|127\.0\.0\.1/);
   });
 
-  it("holds no token and no unknown URL", async () => {
+  it.each([
+    ["token", { url: "/centre/reports", headers: { authorization: "Bearer secret" } }],
+    ["unknown URL", { url: "/secret" }],
+  ])("holds no %s", async (_name, request) => {
     const { server, logLines } = await createLoggedServer();
 
-    await server.inject({ url: "/centre/reports", headers: { authorization: "Bearer secret" } });
-    await server.inject("/secret");
+    await server.inject(request);
 
-    expect(logLines).toHaveLength(2);
+    expect(logLines).toHaveLength(1);
     expect(logLines.join()).not.toContain("secret");
   });
 

@@ -110,6 +110,7 @@ describe("parseGridReference", () => {
 
         expect(getGridReference(center, resolutionM)).toBe(reference);
       }),
+      { seed: 1 },
     );
   });
 });

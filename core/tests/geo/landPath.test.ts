@@ -65,6 +65,8 @@ describe("createLandPath", () => {
   it("draws Skomer with under 1,000 of the 33,000 vertices", () => {
     const pathData = createLandPath(createViewport({ lat: 51.7365, lon: -5.296 }), OPTIONS);
 
-    expect(parseRings(pathData).flat().length).toBeLessThan(1000);
+    const vertexCount = parseRings(pathData).flat().length;
+    expect(vertexCount).toBeGreaterThan(0);
+    expect(vertexCount).toBeLessThan(1000);
   });
 });

@@ -106,7 +106,7 @@ describe("findInBounds", () => {
     ["inside a polygon", -5.09, -5.08, [withHole]],
     ["inside a hole", -5.055, -5.045, []],
     ["across a narrow part", -4.91, -4.89, [twoParts]],
-  ])("handles bounds %s", (_description, west, east, expectedItems) => {
+  ])("finds only what touches bounds %s", (_description, west, east, expectedItems) => {
     expect(index.findInBounds({ west, east, south: 51.995, north: 52.005 })).toEqual(expectedItems);
   });
 

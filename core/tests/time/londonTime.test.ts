@@ -38,7 +38,7 @@ it("agrees with the time zone database", () => {
     fc.property(instants, (instant) => {
       expect(`${getLondonDate(instant)} ${getLondonTime(instant)}`).toBe(formatter.format(instant));
     }),
-    { numRuns: 2000 },
+    { numRuns: 2000, seed: 1 },
   );
 });
 

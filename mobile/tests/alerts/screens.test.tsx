@@ -13,6 +13,7 @@ let services;
 
 beforeEach(async () => {
   AppState.currentState = "active";
+  jest.useFakeTimers({ now: new Date("2027-09-11T08:41:00Z") });
   services = installTestServices();
   services.network.setConnected(false);
   await clearAlertingState();

@@ -13,6 +13,7 @@ const SKOMER = { lat: 51.7365, lon: -5.296 };
 
 let services;
 beforeEach(() => {
+  jest.useFakeTimers({ now: new Date("2027-09-11T08:41:00Z") });
   services = installTestServices();
 });
 

@@ -64,10 +64,17 @@ describe("encodeJpeg", () => {
 });
 
 describe("the library", () => {
-  it("asks for up to maxCount images, and returns none if the user cancels", async () => {
+  it("returns no photos if the user cancels", async () => {
     launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await nativePhotos.pickPhotos(3)).toEqual([]);
+  });
+
+  it("asks for up to maxCount images", async () => {
+    launchImageLibraryAsync.mockClear().mockResolvedValue({ canceled: true, assets: null });
+
+    await nativePhotos.pickPhotos(3);
+
     expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
       expect.objectContaining({
         mediaTypes: ["images"],

@@ -4,9 +4,16 @@ import { requestJson } from "@/network/apiClient";
 
 import { installTestServices } from "../support/services";
 
+const TIMEOUT_MS = 20;
+
+jest.useFakeTimers({ doNotFake: ["queueMicrotask", "nextTick"] });
+
 function sendTestRequest(fetch, signal = undefined) {
   installTestServices({ fetch });
-  return requestJson({ path: "/health", timeoutMs: 20, signal }, z.object({ id: z.string() }));
+  return requestJson(
+    { path: "/health", timeoutMs: TIMEOUT_MS, signal },
+    z.object({ id: z.string() }),
+  );
 }
 
 function createResponse(body, contentType, status = 200) {
@@ -40,6 +47,8 @@ it("aborts a request after timeoutMs", async () => {
     (_url, { signal }) =>
       new Promise((_resolve, reject) => signal.addEventListener("abort", reject)),
   );
+
+  jest.advanceTimersByTime(TIMEOUT_MS);
 
   await expect(request).rejects.toMatchObject({ failure: { kind: "timeout" } });
 });

@@ -138,7 +138,7 @@ describe("edits", () => {
     ["discarded", discardEdit, "report-photos/original.jpg"],
     ["submitted", submitReport, "report-photos/added.jpg"],
   ])(
-    "keeps only the right file once a photo swap is %s",
+    "deletes only the unused file once a photo swap is %s",
     async (_description, finishEdit, expectedName) => {
       await submitNewReport("a", { photos: context.createPhotoFiles("original") });
       const values = createValues({ photos: context.createPhotoFiles("added") });

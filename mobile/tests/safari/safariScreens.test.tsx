@@ -33,6 +33,7 @@ function updateItems(type, changes) {
 }
 
 beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date("2027-09-11T08:41:00Z") });
   services = installTestServices();
   services.files.readAsset.mockResolvedValue(IMAGE_ARCHIVE);
   await hydrateStores();

@@ -29,6 +29,7 @@ function publishPhoto() {
 
 beforeEach(() => {
   setContent(bundledContent);
+  jest.useFakeTimers({ now: new Date("2027-09-11T08:41:00Z") });
   services = installTestServices();
 });
 

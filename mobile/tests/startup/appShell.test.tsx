@@ -15,6 +15,7 @@ import { createZone, PUPPING_SEASON } from "../zones/factories";
 let services;
 
 beforeEach(() => {
+  jest.useFakeTimers({ now: new Date("2027-09-11T08:41:00Z") });
   services = installTestServices();
 });
 

@@ -21,7 +21,7 @@ describe("starting", () => {
     expect(phone.location.isRunning("trip")).toBe(isExpected);
   });
 
-  it("stores no trip if the OS refuses the updates", async () => {
+  it("resumes no trip after the OS has refused the updates", async () => {
     phone.location.startTripUpdates.mockRejectedValueOnce(new Error("Not allowed"));
 
     await expect(startTrip()).rejects.toThrow("Not allowed");
@@ -38,11 +38,19 @@ describe("warnings", () => {
     expect(phone.getShownTitles()).toEqual([]);
   });
 
-  it("are raised once per zone, and do not write lastAlert", async () => {
+  it("are raised once per zone", async () => {
     await startTrip();
 
     await phone.moveTo(-300, EASTWARDS);
     await phone.moveTo(-275, EASTWARDS);
+
+    expect(phone.getShownTitles()).toEqual(["Seal area ahead"]);
+  });
+
+  it("do not write lastAlert", async () => {
+    await startTrip();
+
+    await phone.moveTo(-300, EASTWARDS);
 
     expect(phone.getShownTitles()).toEqual(["Seal area ahead"]);
     expect(getPreferences().lastAlert).toEqual({});

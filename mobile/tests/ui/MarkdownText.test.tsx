@@ -32,6 +32,7 @@ it.each(["javascript:alert(1)", "http://example.org", "//example.org", "file:///
   (url) => {
     render(<MarkdownText markdown={`[Link](${url})`} />);
 
+    expect(screen.getByText(/Link/)).toBeOnTheScreen();
     expect(screen.queryByRole("link")).toBeNull();
   },
 );

@@ -45,18 +45,17 @@ describe("the spreadsheet export", () => {
     ]);
   });
 
-  it("keeps a sensitive report's detail, with the date in Wales", async () => {
-    await submitReport(api.server, {
-      observedAt: "2027-06-30T23:30:00Z",
-      lat: 51.7365,
-      lon: -5.296,
-      accuracyM: 65,
-    });
+  it("gives the date and time in Wales", async () => {
+    await submitReport(api.server, { observedAt: "2027-06-30T23:30:00Z" });
+
+    expect(await exportRows("csv")).toMatchObject([{ Date: "2027-07-01", Time: "00:30" }]);
+  });
+
+  it("keeps a sensitive report's detail", async () => {
+    await submitReport(api.server, { lat: 51.7365, lon: -5.296, accuracyM: 65 });
 
     expect(await exportRows("csv")).toMatchObject([
       {
-        Date: "2027-07-01",
-        Time: "00:30",
         "Grid reference": "SM725093",
         "Nearest place": "Skomer",
         Sensitive: "yes",

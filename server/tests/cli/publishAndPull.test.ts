@@ -157,6 +157,7 @@ describe("pull", () => {
     await api.database.insert(publications).values(publicationRows);
 
     await expect(runCommand("pull", directory)).rejects.toThrow(/restored.*\s+zones\/north-haven/);
+    expect((await loadContentDirectory(directory)).zones[0].status).toBe("law");
   });
 
   it("deletes the files of an item that a colleague removed", async () => {

@@ -48,6 +48,6 @@ it.each([
   ["placeName,height\nLlŷn,2,5", "Row 2: 3 cells, but the header has 2"],
   ['placeName,height\nDale,1\n"Llŷn,2\nTenby,3', "Row 3: Quote Not Closed"],
   [Buffer.from("placeName,height\nMôn,2", "latin1"), "The file is not UTF-8 text"],
-])("refuses faulty file %#", async (csv, expectedMessage) => {
+])("refuses %j with the message %j", async (csv, expectedMessage) => {
   await expect(readRows(csv)).rejects.toThrow(expectedMessage);
 });

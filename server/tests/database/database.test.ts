@@ -49,7 +49,8 @@ it("frees the pool slot of a connection that is lost inside a transaction", asyn
   });
 
   await expect(transaction).rejects.toThrow();
-  await vi.waitFor(() => expect(api.database.$client.totalCount).toBe(0));
+  // The timeout is below the pool's 10 s idle timeout, which also removes connections.
+  await vi.waitFor(() => expect(api.database.$client.totalCount).toBe(0), 8000);
 });
 
 it("describes a data exception without the value that PostgreSQL quotes", async () => {

@@ -68,10 +68,10 @@ export async function createDevDatabaseIfMissing(): Promise<void> {
   if (matchCount === 0) await runMaintenanceQuery(`create database ${escapeIdentifier(name)}`);
 }
 
-/** Ends the current role's connections to the database `name`. */
+/** Ends the current role's connections to the database `name`, waiting up to 30 s for each. */
 export async function terminateConnections(name: string): Promise<void> {
   await runMaintenanceQuery(
-    "select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user",
+    "select pg_terminate_backend(pid, 30000) from pg_stat_activity where datname = $1 and usename = current_user",
     [name],
   );
 }

@@ -42,16 +42,13 @@ it("clears a native species when the type changes to invasive", () => {
 });
 
 it.each([
-  ["a move to another centre's Area", {}, ABERDARON, true],
-  ["a change to archaeology", {}, { type: "archaeology" }, true],
-  ["a move within Pembrokeshire", {}, { lat: 51.672, lon: -4.696 }, false],
-  ["the first position", { lat: undefined, lon: undefined }, ABERDARON, false],
-])(
-  "decides whether consent is needed again after %s",
-  (_description, overrides, changes, expected) => {
-    expect(isConsentInvalidated(createValues(overrides), changes, content.areas)).toBe(expected);
-  },
-);
+  ["a move to another centre's Area", true, {}, ABERDARON],
+  ["a change to archaeology", true, {}, { type: "archaeology" }],
+  ["a move within Pembrokeshire", false, {}, { lat: 51.672, lon: -4.696 }],
+  ["the first position", false, { lat: undefined, lon: undefined }, ABERDARON],
+])("after %s, needs consent again: %s", (_description, expected, overrides, changes) => {
+  expect(isConsentInvalidated(createValues(overrides), changes, content.areas)).toBe(expected);
+});
 
 it.each([
   ["12", 12],
