@@ -114,6 +114,22 @@ test("acceptance check 12: a Queued report is edited, deleted and gone after a r
   await expect(getButton(page, /Queued/)).toHaveText([/Chough/]);
 });
 
+test("the site picker lists the site nearest to the report first, with its distance", async ({
+  page,
+}) => {
+  const rhossiliDraft = { status: "draft", type: "archaeology", lat: 51.569, lon: -4.289 };
+  await openApp(page, {
+    path: "/report/new?localId=report-1",
+    storage: createReportStorage(rhossiliDraft),
+  });
+
+  await getButton(page, /^Choose a site/).click();
+
+  await expect(getButton(page.getByRole("dialog"), / · /).first()).toHaveAccessibleName(
+    /Helvetia.*, \d+\sm · /,
+  );
+});
+
 test("a half-filled form is a Draft with its fields and photo after a restart", async ({
   page,
 }) => {

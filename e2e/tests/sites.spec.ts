@@ -49,11 +49,12 @@ test("Report condition opens an archaeology report on the site", async ({ page }
   await expect(page.getByRole("button", { name: "Paddle steamer Albion" })).toBeVisible();
 });
 
-test("Report a new find opens an archaeology report", async ({ page }) => {
+test("Report a new find opens an archaeology report on a new site", async ({ page }) => {
   await openApp(page, { path: "/archaeology" });
 
   await page.getByRole("button", { name: "Report a new find" }).click();
 
+  await expect(page.getByRole("button", { name: /^A new site/ })).toBeVisible();
   await expect(page.getByRole("radio", { name: "Archaeology" })).toBeChecked();
 });
 

@@ -3,6 +3,14 @@ import { expect } from "@playwright/test";
 import { openApp } from "../support/app";
 import { test } from "../support/test";
 
+async function describeChough(page) {
+  await page.getByRole("radio", { name: "Land bird" }).click();
+  await page.getByRole("button", { name: "Not sure, skip" }).click();
+  await page.getByRole("radio", { name: "Like a rucksack" }).click();
+  await page.getByRole("checkbox", { name: "Red" }).click();
+  await page.getByRole("button", { name: "Show matches" }).click();
+}
+
 test("acceptance check 2: Species Detail re-renders in Welsh without a restart", async ({
   page,
 }) => {
@@ -20,8 +28,26 @@ test("acceptance check 2: Species Detail re-renders in Welsh without a restart",
   await expect(page.getByText("Pig coch, main a chrwm")).toBeVisible();
 });
 
-test("clearing the filters reveals a search match that is out of season", async ({ page }) => {
-  await openApp(page, { path: "/wildlife?thisMonth=true" });
+test("a search finds the puffin in September although This month is on", async ({ page }) => {
+  await openApp(page, { path: "/wildlife?thisMonth=true", now: "2027-09-11T10:00:00Z" });
+
+  await page.getByRole("searchbox").fill("puffin");
+
+  await expect(page.getByRole("button", { name: /^Puffin/ })).toBeVisible();
+});
+
+test("None of these opens a report with Not sure selected", async ({ page }) => {
+  await openApp(page, { path: "/identify" });
+  await describeChough(page);
+
+  await page.getByRole("button", { name: /^Report/ }).click();
+
+  await expect(page.getByRole("button", { name: /^Not sure, Or not listed/ })).toBeVisible();
+});
+
+test("clearing the filters reveals a search match in another group", async ({ page }) => {
+  await openApp(page, { path: "/wildlife" });
+  await page.getByRole("radio", { name: "Fish" }).click();
   await page.getByRole("searchbox").pressSequentially("palod");
 
   await page.getByRole("button", { name: "Clear filters" }).click();
@@ -31,11 +57,7 @@ test("clearing the filters reveals a search match that is out of season", async 
 
 test("changing one answer returns to a new short list", async ({ page }) => {
   await openApp(page, { path: "/identify" });
-  await page.getByRole("radio", { name: "Land bird" }).click();
-  await page.getByRole("button", { name: "Not sure, skip" }).click();
-  await page.getByRole("radio", { name: "Like a rucksack" }).click();
-  await page.getByRole("checkbox", { name: "Red" }).click();
-  await page.getByRole("button", { name: "Show matches" }).click();
+  await describeChough(page);
   await expect(page.getByRole("button", { name: "Chough" })).toBeVisible();
 
   await page.getByRole("button", { name: "Kind, Land bird" }).click();

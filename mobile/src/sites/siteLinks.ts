@@ -13,5 +13,6 @@ export function openSite(siteId: string): void {
 
 /** Opens an archaeology report on `siteId`, or on a new find if it is undefined. */
 export function openSiteReport(siteId?: string): void {
-  router.navigate({ pathname: "/report/new", params: { type: "archaeology", siteId } });
+  const subjectParams = siteId === undefined ? { unidentified: "true" } : { siteId };
+  router.navigate({ pathname: "/report/new", params: { type: "archaeology", ...subjectParams } });
 }

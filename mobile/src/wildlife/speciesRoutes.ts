@@ -17,3 +17,8 @@ export function openComparison(id: string, otherId: string): void {
 export function openSpeciesReport(type: "wildlife" | "invasive", speciesId?: string): void {
   router.navigate({ pathname: "/report/new", params: { type, speciesId } });
 }
+
+/** Opens a wildlife report with "Not sure" preselected. */
+export function openUnidentifiedReport(): void {
+  router.navigate({ pathname: "/report/new", params: { type: "wildlife", unidentified: "true" } });
+}

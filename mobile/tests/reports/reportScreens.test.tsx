@@ -1,8 +1,10 @@
+import { getBoundsAround } from "@glannau/core/geo/bounds";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { DeviceEventEmitter, Keyboard, Modal, Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { CoastMap } from "@/basemap/components/CoastMap";
 import { loadReports } from "@/reports/reportLifecycle";
 import { getReports } from "@/reports/reportStore";
 
@@ -89,6 +91,16 @@ it("replaces a stored position on Use my location in the map picker", async () =
   await emitFix(CARDIFF);
 
   expect(getReports()).toMatchObject([CARDIFF]);
+});
+
+it("opens the map picker around the last report, with no pin, when there is no fix", async () => {
+  await openStoredReport("/report/new");
+
+  await pressButton("Choose on the map");
+
+  const { initialBounds } = screen.UNSAFE_getByType(CoastMap).props;
+  expect(initialBounds).toEqual(getBoundsAround(MARTINS_HAVEN, 7000));
+  expect(screen.getByLabelText("Use this spot")).toBeDisabled();
 });
 
 it("offers the map for a ±1400 m position", async () => {

@@ -24,6 +24,10 @@ it.each([
   ["mor wennol", "sandwich-tern"],
   ["palod", "puffin"],
   ["morloi", "grey-seal"],
+  ["red blob", "beadlet-anemone"],
+  ["blob", "beadlet-anemone"],
+  ["small green crab", "shore-crab"],
+  ["cranc bach gwyrdd", "shore-crab"],
   ["heligog", "guillemot"],
   ["  Fratercula arc", "puffin"],
 ])("puts the best match for %p first: %s", (query, expectedId) => {

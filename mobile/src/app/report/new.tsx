@@ -3,10 +3,13 @@ import type { ReactElement } from "react";
 
 import { ReportFormScreen } from "@/reports/components/form/ReportFormScreen";
 
-type ReportFormParams = Partial<Record<"localId" | "type" | "speciesId" | "siteId", string>>;
+type ReportFormParams = Partial<
+  Record<"localId" | "type" | "speciesId" | "siteId" | "unidentified", string>
+>;
 
 export default function ReportFormRoute(): ReactElement {
-  const { localId, type, speciesId, siteId } = useLocalSearchParams<ReportFormParams>();
+  const { localId, type, speciesId, siteId, unidentified } =
+    useLocalSearchParams<ReportFormParams>();
   return (
     <ReportFormScreen
       key={localId}
@@ -14,6 +17,7 @@ export default function ReportFormRoute(): ReactElement {
       type={type}
       speciesId={speciesId}
       siteId={siteId}
+      unidentified={unidentified}
     />
   );
 }

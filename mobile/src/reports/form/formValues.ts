@@ -12,6 +12,8 @@ export interface NewReportParams {
   type?: string;
   speciesId?: string;
   siteId?: string;
+  /** "true" preselects "Not sure", or "A new site" for archaeology. */
+  unidentified?: string;
 }
 
 type ContactDetails = Pick<ReportValues, "contactName" | "contactEmail">;
@@ -58,7 +60,7 @@ export function createInitialValues(
     content.sites.find(({ id }) => id === params.siteId);
   return {
     type,
-    isUnidentified: false,
+    isUnidentified: params.unidentified === "true",
     observedAt: now.toISOString(),
     count: MIN_COUNT,
     notes: "",

@@ -6,6 +6,7 @@ import { ContentImage } from "@/content/components/ContentImage";
 import { ContentText } from "@/content/components/ContentText";
 import { useContentText } from "@/content/useContentText";
 import { formatDistance } from "@/i18n/formatDistance";
+import type { SiteListItem } from "@/search/sortSites";
 import { AppText } from "@/ui/AppText";
 import { PressableCard } from "@/ui/Card";
 import { useIsLargeText } from "@/ui/useLayout";
@@ -13,7 +14,6 @@ import { useIsLargeText } from "@/ui/useLayout";
 import { useCountyName } from "../hooks/useCountyName";
 import { useSitePicture } from "../hooks/useSitePicture";
 import { openSite } from "../siteLinks";
-import type { SiteListItem } from "../sortSites";
 import { PictureCaption } from "./PictureCaption";
 import { getCategoryName, SiteCategoryLabel } from "./SiteCategoryLabel";
 

@@ -7,12 +7,12 @@ import { StyleSheet, View } from "react-native";
 import { useLanguage } from "@/i18n/i18n";
 import { ensureLocationAccess } from "@/location/ensureLocationAccess";
 import { isLocationAvailable, useLatestFix, useLocationPermission } from "@/location/locationStore";
+import { sortSites } from "@/search/sortSites";
 import { AppText } from "@/ui/AppText";
 import { Button } from "@/ui/Button";
 import { SCREEN_MARGIN } from "@/ui/theme";
 import { runUserAction } from "@/ui/toast";
 
-import { sortSites } from "../sortSites";
 import { SiteCard } from "./SiteCard";
 
 interface SiteListProps {

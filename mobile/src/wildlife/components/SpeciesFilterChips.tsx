@@ -8,6 +8,8 @@ import { createThemedStyles } from "@/ui/theme";
 
 interface SpeciesFilterChipsProps {
   selectedGroup: SpeciesGroup | undefined;
+  /** False during a search, which ignores the month. */
+  hasMonthFilter: boolean;
   isThisMonth: boolean;
   onSelectGroup: (group: SpeciesGroup | undefined) => void;
   onChangeThisMonth: (isThisMonth: boolean) => void;
@@ -15,6 +17,7 @@ interface SpeciesFilterChipsProps {
 
 export function SpeciesFilterChips({
   selectedGroup,
+  hasMonthFilter,
   isThisMonth,
   onSelectGroup,
   onChangeThisMonth,
@@ -23,14 +26,18 @@ export function SpeciesFilterChips({
   const styles = useStyles();
   return (
     <ChipRow>
-      <Chip
-        role="checkbox"
-        icon={isThisMonth ? "check" : "calendar-month-outline"}
-        label={t("wildlife.thisMonth")}
-        isSelected={isThisMonth}
-        onPress={() => onChangeThisMonth(!isThisMonth)}
-      />
-      <View style={styles.divider} />
+      {hasMonthFilter && (
+        <>
+          <Chip
+            role="checkbox"
+            icon={isThisMonth ? "check" : "calendar-month-outline"}
+            label={t("wildlife.thisMonth")}
+            isSelected={isThisMonth}
+            onPress={() => onChangeThisMonth(!isThisMonth)}
+          />
+          <View style={styles.divider} />
+        </>
+      )}
       <Chip
         label={t("common.all")}
         isSelected={selectedGroup === undefined}

@@ -39,7 +39,7 @@ export function WildlifeScreen({ isThisMonth }: { isThisMonth: boolean }): React
   const matches = isSearching ? searchByName(allSpecies, query) : sortByName(allSpecies, language);
   const species = filterSpecies(matches, {
     group: selectedGroup,
-    month: isThisMonth ? currentMonth : undefined,
+    month: isThisMonth && !isSearching ? currentMonth : undefined,
   });
   const sections = isSearching
     ? [{ title: t("wildlife.speciesCount", { count: species.length }), species }]
@@ -94,6 +94,7 @@ export function WildlifeScreen({ isThisMonth }: { isThisMonth: boolean }): React
             />
             <SpeciesFilterChips
               selectedGroup={selectedGroup}
+              hasMonthFilter={!isSearching}
               isThisMonth={isThisMonth}
               onSelectGroup={setSelectedGroup}
               onChangeThisMonth={setThisMonth}

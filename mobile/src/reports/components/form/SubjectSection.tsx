@@ -7,7 +7,7 @@ import { CardList } from "@/ui/Card";
 import { FieldError } from "@/ui/FieldError";
 
 import { getSubjectChanges } from "../../form/formValues";
-import type { ReportValues } from "../../report";
+import { getReportPoint, type ReportValues } from "../../report";
 import { findSubject, getSubjectIcon, getSubjectId } from "../../subject";
 import { ActionRow } from "../ActionRow";
 import { SubjectPicker } from "../pickers/SubjectPicker";
@@ -68,6 +68,7 @@ export function SubjectSection({ ref, form }: SectionProps): ReactElement {
         <SubjectPicker
           type={values.type}
           selectedId={getSubjectId(values)}
+          point={getReportPoint(values)}
           onSelect={(subject) => {
             changeValues(getSubjectChanges(values.type, subject));
             setIsPickerOpen(false);

@@ -1,12 +1,13 @@
 import { getBoundsAround, WALES_BOUNDS } from "@glannau/core/geo/bounds";
 import { isWithinCoastLimit } from "@glannau/core/geo/coast";
-import type { LatLon } from "@glannau/core/geo/geometry";
+import type { Bounds, LatLon } from "@glannau/core/geo/geometry";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { CoastMap } from "@/basemap/components/CoastMap";
 import type { CoastMapHandle } from "@/basemap/hooks/useMapCamera";
+import { getLatestFix } from "@/location/locationStore";
 import type { MapMarker } from "@/services/mapView";
 import { AppText } from "@/ui/AppText";
 import { Button } from "@/ui/Button";
@@ -15,17 +16,29 @@ import { IconButton } from "@/ui/IconButton";
 import { useIsLargeText } from "@/ui/useLayout";
 
 import { getErrorMessage } from "../../errorMessages";
+import { findLastKnownPoint } from "../../form/lastKnownPoint";
+import { getReports } from "../../reportStore";
 import { FullScreenModal } from "../FullScreenModal";
 import { LocationText } from "../LocationSummary";
 
-const INITIAL_RADIUS_M = 2000;
+const PIN_RADIUS_M = 2000;
+const LAST_KNOWN_RADIUS_M = 7000;
 
-/** Below this zoom a fingertip covers over 1 km, so a tap also zooms in for a correction. */
-const MIN_PIN_ZOOM = 12;
-const CORRECTION_ZOOM = 13;
+/** Below this zoom a fingertip covers about 3 km, so a tap also zooms in for a correction. */
+const MIN_PIN_ZOOM = 10.5;
+
+/** At a higher zoom, a tap slightly inland shows neither the coast nor a locality name. */
+const CORRECTION_ZOOM = 11;
+
+function getInitialBounds(pin: LatLon | undefined): Bounds {
+  if (pin) return getBoundsAround(pin, PIN_RADIUS_M);
+
+  const lastKnownPoint = findLastKnownPoint(getLatestFix(), getReports());
+  return lastKnownPoint ? getBoundsAround(lastKnownPoint, LAST_KNOWN_RADIUS_M) : WALES_BOUNDS;
+}
 
 interface LocationPickerProps {
-  /** Where the pin starts. Without it, the map shows the whole coast. */
+  /** Where the pin starts. Without it, the map opens around the last known position, with no pin. */
   initialPoint: LatLon | undefined;
   onConfirm: (point: LatLon) => void;
   onUseGps: () => void;
@@ -45,7 +58,7 @@ export function LocationPicker({
   const [point, setPoint] = useState(
     initialPoint && isWithinCoastLimit(initialPoint) ? initialPoint : undefined,
   );
-  const [initialBounds] = useState(point ? getBoundsAround(point, INITIAL_RADIUS_M) : WALES_BOUNDS);
+  const [initialBounds] = useState(() => getInitialBounds(point));
   const isValid = point !== undefined && isWithinCoastLimit(point);
   const markers: MapMarker[] = point
     ? [{ id: "pin", icon: "pin", point, label: t("reports.location.pin") }]

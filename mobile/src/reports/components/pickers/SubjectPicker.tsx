@@ -1,3 +1,4 @@
+import type { LatLon } from "@glannau/core/geo/geometry";
 import type { ReportType } from "@glannau/core/reports/report";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
@@ -9,6 +10,7 @@ import { useContent } from "@/content/contentStore";
 import { useLanguage } from "@/i18n/i18n";
 import { searchByName } from "@/search/searchByName";
 import { sortByName } from "@/search/sortByName";
+import { sortSites } from "@/search/sortSites";
 import { EmptyState } from "@/ui/EmptyState";
 import { SearchField } from "@/ui/SearchField";
 import { SCREEN_MARGIN } from "@/ui/theme";
@@ -22,31 +24,47 @@ import { UnidentifiedRow } from "./UnidentifiedRow";
 interface SubjectPickerProps {
   type: ReportType;
   selectedId: string | undefined;
+  /** The report's position, from which sites are listed nearest first. */
+  point: LatLon | undefined;
   /** Receives undefined for "Not sure" and "A new site". */
   onSelect: (subject: Subject | undefined) => void;
   onClose: () => void;
 }
 
-function useMatchingSubjects(type: ReportType, query: string): Subject[] {
-  const content = useContent();
+interface SubjectOption {
+  subject: Subject;
+  distanceM?: number;
+}
+
+function useSubjectOptions(type: ReportType, query: string, point?: LatLon): SubjectOption[] {
+  const { sites, species } = useContent();
   const language = useLanguage();
-  const subjects: Subject[] = type === "archaeology" ? content.sites : content.species;
-  const matches =
-    query.trim() === "" ? sortByName(subjects, language) : searchByName(subjects, query);
-  return matches.filter((subject) =>
-    isSpecies(subject) ? isSpeciesOfType(subject, type) : subject.kind === "archaeology",
-  );
+  const isSearching = query.trim() !== "";
+  if (type === "archaeology") {
+    const matchingSites = isSearching ? searchByName(sites, query) : sites;
+    return sortSites(matchingSites, point, language)
+      .filter(({ site }) => site.kind === "archaeology")
+      .map(({ site, distanceM }) => ({ subject: site, distanceM }));
+  }
+
+  const matchingSpecies = isSearching
+    ? searchByName(species, query)
+    : sortByName(species, language);
+  return matchingSpecies
+    .filter((subject) => isSpeciesOfType(subject, type))
+    .map((subject) => ({ subject }));
 }
 
 export function SubjectPicker({
   type,
   selectedId,
+  point,
   onSelect,
   onClose,
 }: SubjectPickerProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const subjects = useMatchingSubjects(type, query);
+  const options = useSubjectOptions(type, query, point);
   const isSite = type === "archaeology";
 
   return (
@@ -62,13 +80,13 @@ export function SubjectPicker({
         />
       </View>
       <FlashList
-        data={subjects}
-        keyExtractor={({ id }) => id}
+        data={options}
+        keyExtractor={({ subject }) => subject.id}
         renderItem={({ item }) => (
           <SubjectRow
-            subject={item}
-            trailingIcon={item.id === selectedId ? "check-circle" : undefined}
-            onPress={() => onSelect(item)}
+            {...item}
+            trailingIcon={item.subject.id === selectedId ? "check-circle" : undefined}
+            onPress={() => onSelect(item.subject)}
           />
         )}
         ListHeaderComponent={<UnidentifiedRow type={type} onPress={() => onSelect(undefined)} />}

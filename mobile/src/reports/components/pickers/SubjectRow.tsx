@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useContentText } from "@/content/useContentText";
+import { formatDistance } from "@/i18n/formatDistance";
 import { AppText } from "@/ui/AppText";
 import { Icon, type IconName } from "@/ui/Icon";
 import { fonts, radii } from "@/ui/theme";
@@ -55,14 +56,16 @@ export function OptionRow({
 
 export function SubjectRow({
   subject,
+  distanceM,
   ...rowProps
-}: RowProps & { subject: Subject }): ReactElement {
+}: RowProps & { subject: Subject; distanceM?: number }): ReactElement {
   const getText = useContentText();
+  const detail = isSpecies(subject) ? subject.scientificName : getText(subject, "period");
   return (
     <OptionRow
       subject={subject}
       title={getText(subject, "name")}
-      subtitle={isSpecies(subject) ? subject.scientificName : getText(subject, "period")}
+      subtitle={distanceM === undefined ? detail : `${formatDistance(distanceM)} · ${detail}`}
       icon={getSubjectIcon(isSpecies(subject) ? "wildlife" : "archaeology")}
       {...rowProps}
     />

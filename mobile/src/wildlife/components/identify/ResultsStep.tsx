@@ -17,7 +17,7 @@ import type { Answers, Question } from "../../answers";
 import { useCurrentMonth } from "../../hooks/useCurrentMonth";
 import { useNearestArea } from "../../hooks/useNearestArea";
 import { rankSpecies } from "../../rankSpecies";
-import { openSpeciesReport } from "../../speciesRoutes";
+import { openUnidentifiedReport } from "../../speciesRoutes";
 import { AnswerSummary } from "./AnswerSummary";
 import { CandidateRow } from "./CandidateRow";
 
@@ -81,7 +81,7 @@ export function ResultsStep({
         message={t("wildlife.identify.noneOfThese.message")}
         action={{
           label: t("wildlife.detail.report"),
-          onPress: () => openSpeciesReport("wildlife"),
+          onPress: openUnidentifiedReport,
         }}
       />
       <Button variant="text" icon="restart" {...restartAction} />

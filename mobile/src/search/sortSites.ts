@@ -3,7 +3,7 @@ import type { Site } from "@glannau/core/content/site";
 import { getDistanceM } from "@glannau/core/geo/distance";
 import type { LatLon } from "@glannau/core/geo/geometry";
 
-import { sortByName } from "@/search/sortByName";
+import { sortByName } from "./sortByName";
 
 export interface SiteListItem {
   site: Site;

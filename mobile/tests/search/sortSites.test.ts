@@ -1,4 +1,4 @@
-import { sortSites } from "@/sites/sortSites";
+import { sortSites } from "@/search/sortSites";
 
 const SITES = [
   { id: "quarry", nameEn: "Slate quarry", nameCy: "Chwarel lechi", lat: 51.8, lon: -5 },
