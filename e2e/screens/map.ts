@@ -17,6 +17,15 @@ function scrollToText(page, text) {
 
 defineScreen("map-whole-coast", { path: "/map", device: NO_SIGNAL });
 defineScreen("map-near-user", { path: "/map" });
+defineScreen("map-inland", {
+  path: "/map",
+  device: { position: { lat: 51.856, lon: -4.312, accuracyM: 8 } },
+});
+defineScreen("zone-search", { path: "/zones" });
+defineScreen("zone-search-no-results", {
+  path: "/zones",
+  prepare: (page) => page.getByRole("searchbox").fill("zzzz"),
+});
 defineScreen("map-safari-routes", { path: "/map?lat=52.8&lon=-4.74" });
 defineScreen("map-location-denied", { path: "/map", device: { locationPermission: "denied" } });
 defineScreen("map-zone", { path: "/map?zoneId=marloes-seals" });

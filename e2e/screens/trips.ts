@@ -29,6 +29,8 @@ defineScreen("trip-waiting", {
   device: { position: null, notificationPermission: "denied" },
 });
 
+defineScreen("trip-on-home", { storage, device: { position: OPEN_SEA } });
+
 defineScreen("trip-not-running", { path: "/trip" });
 
 defineScreen("trip-start", {

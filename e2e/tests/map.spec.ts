@@ -73,6 +73,18 @@ test("a zone opened from the list is still open after reading its code", async (
   await expect(heading).toBeInViewport();
 });
 
+test("the search opens a zone that is out of view", async ({ page }) => {
+  await openApp(page, { path: "/map?lat=53.32&lon=-3.83" });
+  await page.getByRole("button", { name: "Zones in view" }).click();
+  await page.getByRole("button", { name: "Find a zone" }).click();
+
+  await page.getByRole("searchbox").fill("ramsey");
+  await page.getByRole("button", { name: /^Ramsey Sound/ }).click();
+
+  await expect(page.getByRole("heading", { name: "Ramsey Sound" })).toBeInViewport();
+  await expect(page.locator(".map-polygon-ramsey-sound")).toBeInViewport();
+});
+
 test("closing a zone's sheet restores the map's controls", async ({ page }) => {
   await openApp(page, { path: "/zones/marloes-seals" });
   await page.getByRole("button", { name: "Show on the map" }).click();

@@ -33,3 +33,8 @@ export function findPermissionProblems(permissions: AlertPermissions): Permissio
   const problems = [findLocationProblem(permissions), findNotificationProblem(permissions)];
   return PERMISSION_PROBLEMS.filter((problem) => problems.includes(problem));
 }
+
+/** Returns true if `problem` prevents every zone alert, even with the app open. */
+export function isBlockingProblem(problem: PermissionProblem): boolean {
+  return problem !== "whileUsingOnly" && problem !== "pushFailed";
+}

@@ -1,6 +1,8 @@
 import type { Code } from "@glannau/core/content/code";
 import { type Zone, ZONE_TYPES, type ZoneType } from "@glannau/core/content/zone";
 
+import { isCodeRelated } from "@/zones/isCodeRelated";
+
 interface ZoneGroup {
   type: ZoneType;
   zones: Zone[];
@@ -8,10 +10,7 @@ interface ZoneGroup {
 
 /** Returns the zones that link to `code` or that it names by type or id, in non-empty groups by type. */
 export function groupRelatedZones(code: Code, zones: readonly Zone[]): ZoneGroup[] {
-  const relatedZones = zones.filter(
-    ({ id, type, codeId }) =>
-      codeId === code.id || code.zoneTypes.includes(type) || code.zoneIds.includes(id),
-  );
+  const relatedZones = zones.filter((zone) => isCodeRelated(code, zone));
   return ZONE_TYPES.map((type) => ({
     type,
     zones: relatedZones.filter((zone) => zone.type === type),

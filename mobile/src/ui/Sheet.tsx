@@ -12,6 +12,7 @@ import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from "reac
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
 import { registerModalSheet, SheetUnderlay } from "./SheetHost";
 import { createThemedStyles, radii, SCREEN_MARGIN } from "./theme";
 import { useAnnouncement } from "./useAnnouncement";
@@ -21,6 +22,7 @@ interface SheetProps {
   /** Called when the user closes the sheet. The parent then unmounts it. */
   onClose: () => void;
   children: ReactNode;
+  /** Shown in a header with a Close button. */
   title?: string;
   /** The most of the window's height that the sheet covers, from 0 to 1. Longer content scrolls. */
   maxHeightFraction?: number;
@@ -28,14 +30,15 @@ interface SheetProps {
   hasBackdrop?: boolean;
 }
 
+/** Closes the sheet on a tap. Screen readers use the header's Close button instead. */
 function SheetBackdrop({ style }: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { close } = useBottomSheet();
   return (
     <Pressable
-      role="button"
-      aria-label={t("common.close")}
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
       onPress={() => close()}
       style={[StyleSheet.absoluteFill, style, styles.backdrop]}
     />
@@ -49,6 +52,19 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 
 function SheetHandle(): ReactElement {
   return <View style={useStyles().handle} />;
+}
+
+function SheetHeader({ title, onClose }: Pick<SheetProps, "title" | "onClose">): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="heading" style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+    </View>
+  );
 }
 
 function PresentedSheet({
@@ -97,11 +113,7 @@ function PresentedSheet({
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
         >
-          {title ? (
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-          ) : null}
+          {title ? <SheetHeader title={title} onClose={onClose} /> : null}
           {children}
         </View>
       </BottomSheetScrollView>
@@ -132,5 +144,8 @@ const useStyles = createThemedStyles(({ colors, shadow }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.border,
   },
+  // The negative margins offset the padding around the Close button's icon.
+  header: { flexDirection: "row", alignItems: "center", marginRight: -10, marginBottom: -6 },
+  title: { flex: 1 },
   content: { gap: 14, paddingHorizontal: SCREEN_MARGIN },
 }));

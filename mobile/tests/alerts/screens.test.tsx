@@ -71,6 +71,17 @@ describe("permission banner", () => {
   });
 });
 
+it.each([
+  ["undetermined", "Waiting for permission"],
+  ["whileUsing", "When you enter a zone that’s in season"],
+])("with location access %s, the alerts switch says “%s”", async (access, expectedSubtitle) => {
+  services.location.setPermission({ access });
+
+  await renderApp("/settings");
+
+  expect(await screen.findByText(expectedSubtitle)).toBeOnTheScreen();
+});
+
 it("mutes one zone type from Settings", async () => {
   await renderApp("/settings");
 

@@ -1,4 +1,5 @@
 import { isPointInBounds } from "@glannau/core/geo/bounds";
+import { getPolygonIndex } from "@glannau/core/geo/polygonIndex";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Polygon } from "react-native-maps";
@@ -23,6 +24,7 @@ const MARLOES = { lat: 51.7305, lon: -5.1955 };
 const LLANDUDNO = { lat: 53.32, lon: -3.83 };
 const CARDIGAN_BAY = { lat: 52.6, lon: -4.9 };
 const MARLOES_SEAL_BEACH = { lat: 51.7305, lon: -5.2454 };
+const CARMARTHEN = { lat: 51.856, lon: -4.312 };
 const LONDON = { lat: 51.5, lon: -0.12 };
 
 let services;
@@ -138,6 +140,16 @@ describe("the camera", () => {
     expect(getVisiblePoints()).toEqual([MARLOES]);
   });
 
+  it("includes the nearest zone if the first fix is inland", async () => {
+    await renderApp("/map");
+
+    await emitFix(CARMARTHEN);
+
+    const { initialBounds: cameraBounds } = services.MapView.getProps();
+    expect(getVisiblePoints()).toEqual([]);
+    expect(getPolygonIndex(BUNDLED_CONTENT.zones).findInBounds(cameraBounds)).not.toHaveLength(0);
+  });
+
   it("stays on the whole coast if the first fix is in London", async () => {
     await renderApp("/map");
 
@@ -219,6 +231,22 @@ it("labels a zone's outline as indicative", async () => {
   await renderApp("/zones/marloes-seals");
 
   expect(screen.getByText("Indicative boundary. Not for navigation.")).toBeOnTheScreen();
+});
+
+it("links a seal zone to the paddling code as well as its own", async () => {
+  await renderApp("/zones/ramsey-seals");
+
+  await pressButton("Paddling");
+
+  expect(screen).toHavePathname("/codes/paddling");
+});
+
+it("suggests another query when no zone name matches", async () => {
+  await renderApp("/zones");
+
+  fireEvent.changeText(screen.getByPlaceholderText("Zone name"), "zzzz");
+
+  expect(screen.getByText(/^No zone has that name/)).toBeOnTheScreen();
 });
 
 it("draws a linked zone although its type is hidden", async () => {

@@ -61,6 +61,18 @@ it("dismisses the keyboard, which would cover the sheet", async () => {
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
+it("closes a titled sheet with its only Close button", async () => {
+  await renderSheets(
+    <Sheet title="Map layers" onClose={onClose}>
+      <Text>Modal content</Text>
+    </Sheet>,
+  );
+
+  fireEvent.press(screen.getByRole("button", { name: "Close" }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
 describe("a screen reader", () => {
   it("reaches nothing behind a modal sheet", async () => {
     await renderSheets([nonModalSheet, modalSheet]);

@@ -11,6 +11,8 @@ import { ListRow, SwitchRow } from "@/ui/ListRow";
 import { runUserAction } from "@/ui/toast";
 import { useToday } from "@/ui/useNow";
 
+import { usePermissionProblems } from "../hooks/usePermissionProblems";
+import { isBlockingProblem } from "../permissionProblem";
 import { useRecentFixes } from "../visitStore";
 import { PermissionBanner } from "./PermissionBanner";
 import { ZoneTypeSwitches } from "./ZoneTypeSwitches";
@@ -33,6 +35,7 @@ function LastCheckRow(): ReactElement {
 export function AlertSettings(): ReactElement {
   const { t } = useTranslation();
   const { alertsEnabled } = usePreferences();
+  const isWaiting = usePermissionProblems().some(isBlockingProblem) && alertsEnabled;
   return (
     <>
       <PermissionBanner />
@@ -40,7 +43,9 @@ export function AlertSettings(): ReactElement {
         <SwitchRow
           icon="bell-outline"
           title={t("alerts.settings.title")}
-          subtitle={t("alerts.settings.subtitle")}
+          subtitle={t(
+            isWaiting ? "alerts.settings.waitingForPermission" : "alerts.settings.subtitle",
+          )}
           isOn={alertsEnabled}
           onChange={(isOn) =>
             runUserAction("switch the alerts", updatePreferences({ alertsEnabled: isOn }))

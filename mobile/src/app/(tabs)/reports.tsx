@@ -1,8 +1,14 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { MyReportsScreen } from "@/reports/components/list/MyReportsScreen";
-import { ResumeWalkButton } from "@/safari/components/follow/ResumeWalkButton";
+import { ResumeTripButton } from "@/trips/components/ResumeTripButton";
+import { SCREEN_MARGIN } from "@/ui/theme";
 
 export default function MyReportsRoute(): ReactElement {
-  return <MyReportsScreen header={<ResumeWalkButton />} />;
+  return <MyReportsScreen header={<ResumeTripButton style={styles.resumeButton} />} />;
 }
+
+const styles = StyleSheet.create({
+  resumeButton: { marginHorizontal: SCREEN_MARGIN, marginVertical: 8 },
+});

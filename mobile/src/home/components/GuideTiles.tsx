@@ -5,14 +5,15 @@ import { StyleSheet } from "react-native";
 
 import { useContent } from "@/content/contentStore";
 import { useContentText } from "@/content/useContentText";
+import { useLanguage } from "@/i18n/i18n";
 import { AppText } from "@/ui/AppText";
 import { PressableCard } from "@/ui/Card";
 import { Grid } from "@/ui/Grid";
 import { Icon, type IconName } from "@/ui/Icon";
 import { useColumnCount } from "@/ui/useLayout";
 
-/** Fits the longest word on a tile, "Rhywogaethau". */
-const MIN_TILE_WIDTH = 116;
+/** Fits each language's longest word, "Archaeology" or "Rhywogaethau", inside the tile's padding. */
+const MIN_TILE_WIDTHS = { en: 116, cy: 130 };
 
 interface GuideTileProps {
   icon: IconName;
@@ -44,7 +45,7 @@ function GuideTile({ icon, title, note, href }: GuideTileProps): ReactElement {
 export function GuideTiles(): ReactElement {
   const { t } = useTranslation();
   const getText = useContentText();
-  const columnCount = useColumnCount(MIN_TILE_WIDTH, 3);
+  const columnCount = useColumnCount(MIN_TILE_WIDTHS[useLanguage()], 3);
   const activeRegions = useContent().safariRegions.filter((region) => region.active);
   const regionNames = activeRegions.map((region) => getText(region, "name")).join(", ");
   return (
@@ -70,7 +71,7 @@ export function GuideTiles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, paddingVertical: 12, paddingLeft: 11, paddingRight: 2 },
+  tile: { flexGrow: 1, paddingVertical: 12, paddingLeft: 11, paddingRight: 6 },
   title: { marginTop: 6, fontSize: 14, lineHeight: 18 },
   note: { marginTop: 2, fontSize: 12, lineHeight: 15 },
 });

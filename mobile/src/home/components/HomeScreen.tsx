@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { CurrentZoneBanner } from "@/alerts/components/CurrentZoneBanner";
 import { ContentImage } from "@/content/components/ContentImage";
 import { NoticeList } from "@/notices/components/NoticeList";
+import { ResumeTripButton } from "@/trips/components/ResumeTripButton";
 import { Card } from "@/ui/Card";
 import { Grid } from "@/ui/Grid";
 import { ListRow } from "@/ui/ListRow";
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactElement {
     <PictureScrollView collapseOffset={STATUS_BAR_COLLAPSE_OFFSET}>
       <HomeHeader position={position} />
       <View style={styles.content}>
+        <ResumeTripButton />
         <CurrentZoneBanner />
         <NoticeList isCompact />
         <Grid columnCount={columnCount} gap={8}>

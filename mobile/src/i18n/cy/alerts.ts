@@ -79,6 +79,7 @@ export const alerts: WelshStrings<typeof english> = {
   settings: {
     title: "Rhybuddion parthau",
     subtitle: "Pan fyddwch yn cyrraedd parth sydd yn ei dymor",
+    waitingForPermission: "Yn aros am ganiatâd",
     delayNote:
       "Pan fydd yr ap ar gau, gall rhybuddion fod funudau’n hwyr, ac efallai na ddônt o gwbl ar y môr. Ar y dŵr, cychwynnwch daith o’r map.",
     lastCheck: "Gwiriad lleoliad diwethaf",

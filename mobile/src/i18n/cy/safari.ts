@@ -56,7 +56,6 @@ export const safari: WelshStrings<typeof english> = {
   },
   follow: {
     start: "Cychwyn",
-    resume: "Yn ôl i’ch taith",
     replaceDialog: {
       title: "Newid i’r daith hon?",
       message: "Mae taith arall ar y gweill. Bydd cychwyn hon yn dod â hi i ben.",

@@ -3,6 +3,12 @@ import type { WelshStrings } from "../welshStrings";
 
 export const zones: WelshStrings<typeof english> = {
   title: "Parth",
+  otherCodes: "Codau eraill sy’n berthnasol yma",
+  search: {
+    title: "Chwilio am barth",
+    placeholder: "Enw’r parth",
+    noResults: "Nid oes parth â’r enw hwnnw. Rhowch gynnig ar ynys, bae neu bentir cyfagos.",
+  },
   types: {
     seabirdNesting: {
       name: "Adar môr yn nythu",

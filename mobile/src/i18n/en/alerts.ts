@@ -72,6 +72,7 @@ export const alerts = {
   settings: {
     title: "Zone alerts",
     subtitle: "When you enter a zone that’s in season",
+    waitingForPermission: "Waiting for permission",
     delayNote:
       "With the app closed, alerts may be minutes late and may not arrive at sea. On the water, start a trip from the map.",
     lastCheck: "Position last checked",

@@ -48,7 +48,6 @@ export const safari = {
   },
   follow: {
     start: "Start walk",
-    resume: "Back to your walk",
     replaceDialog: {
       title: "Switch to this walk?",
       message: "Another trip is running. Starting this walk will end it.",

@@ -1,5 +1,11 @@
 export const zones = {
   title: "Zone",
+  otherCodes: "Other codes that apply here",
+  search: {
+    title: "Find a zone",
+    placeholder: "Zone name",
+    noResults: "No zone has that name. Try a nearby island, bay or headland.",
+  },
   types: {
     seabirdNesting: {
       name: "Seabirds nesting",

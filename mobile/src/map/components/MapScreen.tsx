@@ -56,6 +56,11 @@ export function MapScreen({ zoneId, point }: MapParams): ReactElement {
     });
   }
 
+  function openZoneSearch(): void {
+    closeSheet();
+    router.push("/zones");
+  }
+
   function showWholeCoast(): void {
     closeSheet();
     mapRef.current?.fitBounds(WHOLE_COAST_BOUNDS);
@@ -96,6 +101,7 @@ export function MapScreen({ zoneId, point }: MapParams): ReactElement {
         <ZonesInViewSheet
           zones={sheet.zones}
           onSelect={selectZone}
+          onSearch={openZoneSearch}
           onShowWholeCoast={showWholeCoast}
           onClose={closeSheet}
         />

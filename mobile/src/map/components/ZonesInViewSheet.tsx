@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/ui/AppText";
 import { Banner } from "@/ui/Banner";
+import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Sheet } from "@/ui/Sheet";
 import { ZoneList } from "@/zones/components/ZoneList";
@@ -13,6 +14,7 @@ import { isZoneTypeVisible, useHiddenLayers } from "../mapLayersStore";
 interface ZonesInViewSheetProps {
   zones: readonly Zone[];
   onSelect: (zoneId: string) => void;
+  onSearch: () => void;
   onShowWholeCoast: () => void;
   onClose: () => void;
 }
@@ -20,6 +22,7 @@ interface ZonesInViewSheetProps {
 export function ZonesInViewSheet({
   zones,
   onSelect,
+  onSearch,
   onShowWholeCoast,
   onClose,
 }: ZonesInViewSheetProps): ReactElement {
@@ -28,6 +31,7 @@ export function ZonesInViewSheet({
   const hasHiddenZones = ZONE_TYPES.some((type) => !isZoneTypeVisible(type, hiddenLayers));
   return (
     <Sheet title={t("map.inView.title")} onClose={onClose}>
+      <Button variant="tonal" icon="magnify" label={t("zones.search.title")} onPress={onSearch} />
       {hasHiddenZones && (
         <Banner icon="layers-off-outline" tone="warning" message={t("map.inView.hiddenZones")} />
       )}

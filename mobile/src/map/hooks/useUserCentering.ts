@@ -16,6 +16,10 @@ export const WHOLE_COAST_BOUNDS: Bounds = { ...WALES_BOUNDS, south: 50.9 };
 
 /** About one hour at 3 knots. */
 const USER_VIEW_RADIUS_M = 5000;
+/** How far the opening view extends beyond the edge of the nearest zone. */
+const NEAREST_ZONE_MARGIN_M = 3000;
+
+type CenteringReason = "opening" | "request";
 
 export interface UserCentering {
   initialBounds: Bounds;
@@ -26,20 +30,28 @@ export interface UserCentering {
   centerOnUser: () => Promise<void>;
 }
 
-/** Returns the bounds around `position`, or undefined if it is neither near the Welsh coast nor in a zone. */
-function getUserBounds(position: LatLon | undefined): Bounds | undefined {
+/**
+ * Returns the bounds around `position`, or undefined if it is neither near the Welsh coast nor in a
+ * zone. If `reason` is "opening", they include the nearest zone.
+ */
+function getUserBounds(position: LatLon | undefined, reason: CenteringReason): Bounds | undefined {
   if (position === undefined) return undefined;
-  const isNearCoast =
-    isWithinCoastLimit(position) ||
-    getPolygonIndex(getContent().zones).findContaining(position).length > 0;
-  return isNearCoast ? getBoundsAround(position, USER_VIEW_RADIUS_M) : undefined;
+  const nearestMatch = getPolygonIndex(getContent().zones)
+    .findNearest(position, { maxCount: 1 })
+    .at(0);
+  const isInZone = nearestMatch?.distanceM === 0;
+  if (!isInZone && !isWithinCoastLimit(position)) return undefined;
+
+  const zoneRadiusM =
+    nearestMatch && reason === "opening" ? nearestMatch.distanceM + NEAREST_ZONE_MARGIN_M : 0;
+  return getBoundsAround(position, Math.max(USER_VIEW_RADIUS_M, zoneRadiusM));
 }
 
 /** Centres the map on the user when it opens and on request, waiting for a fix if there is none. */
 export function useUserCentering(mapRef: RefObject<CoastMapHandle | null>): UserCentering {
   const { t } = useTranslation();
-  const [openingBounds] = useState(() => getUserBounds(getLatestFix()));
-  const pendingReasonRef = useRef<"opening" | "request" | null>(openingBounds ? null : "opening");
+  const [openingBounds] = useState(() => getUserBounds(getLatestFix(), "opening"));
+  const pendingReasonRef = useRef<CenteringReason | null>(openingBounds ? null : "opening");
 
   function cancelCentering(): void {
     pendingReasonRef.current = null;
@@ -47,7 +59,7 @@ export function useUserCentering(mapRef: RefObject<CoastMapHandle | null>): User
 
   function handleFix(fix: LatLon): void {
     if (pendingReasonRef.current === null) return;
-    const bounds = getUserBounds(fix);
+    const bounds = getUserBounds(fix, pendingReasonRef.current);
     if (!bounds && pendingReasonRef.current === "request") {
       showToast(t("map.locate.farAway"), "info");
     }

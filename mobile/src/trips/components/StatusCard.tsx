@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useContentText } from "@/content/useContentText";
 import { formatDistance } from "@/i18n/formatDistance";
 import { AppText, type AppTextProps } from "@/ui/AppText";
 import { Icon, type IconName } from "@/ui/Icon";
@@ -38,15 +39,17 @@ export function ZoneStatusCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const getText = useContentText();
   const color = useTheme().zoneColors[zone.type];
   const distance = entryDistanceM > 0 ? formatDistance(entryDistanceM) : undefined;
   const title = t(`zones.types.${zone.type}.${distance ? "ahead" : "inside"}`);
+  const name = getText(zone, "name");
   const action = t(`zones.types.${zone.type}.action`);
 
   return (
     <Touchable
       role="button"
-      label={[title, distance, action].filter(Boolean).join(". ")}
+      label={[title, distance, name, action].filter(Boolean).join(". ")}
       onPress={() => router.push(`/zones/${zone.id}`)}
       style={[styles.card, { borderColor: color }]}
     >
@@ -60,6 +63,9 @@ export function ZoneStatusCard({
           )}
           <CardText variant="bodyStrong" style={[styles.title, { color }]}>
             {title}
+          </CardText>
+          <CardText variant="secondary" color="textSecondary">
+            {name}
           </CardText>
         </View>
       </View>

@@ -1,9 +1,9 @@
 import { getBoundsAround, WALES_BOUNDS } from "@glannau/core/geo/bounds";
 import type { Bounds } from "@glannau/core/geo/geometry";
-import { useIsFocused } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { CoastMap } from "@/basemap/components/CoastMap";
 import type { CoastMapHandle } from "@/basemap/hooks/useMapCamera";
@@ -77,25 +77,41 @@ export function TripMap({
         style={StyleSheet.absoluteFill}
         {...overlays}
       />
-      <IconButton
-        variant="floating"
-        icon="chevron-left"
-        label={t("trips.minimise")}
-        onPress={navigateBack}
-        style={styles.backButton}
-      />
-      <IconButton
-        variant="floating"
-        icon={isFollowing ? "crosshairs-gps" : "crosshairs"}
-        label={t("trips.recentre")}
-        onPress={() => setIsFollowing(true)}
-        style={styles.followButton}
-      />
+      <View style={[styles.controls, styles.leftControls]}>
+        <IconButton
+          variant="floating"
+          icon="chevron-left"
+          label={t("trips.minimise")}
+          onPress={navigateBack}
+        />
+        <IconButton
+          variant="floating"
+          icon="phone-outline"
+          label={t("trips.whoToCall")}
+          onPress={() => router.push("/who-to-call")}
+        />
+      </View>
+      <View style={[styles.controls, styles.rightControls]}>
+        <IconButton
+          variant="floating"
+          icon="camera-plus-outline"
+          label={t("trips.report")}
+          onPress={() => router.push("/report/new")}
+        />
+        <IconButton
+          variant="floating"
+          icon={isFollowing ? "crosshairs-gps" : "crosshairs"}
+          label={t("trips.recentre")}
+          onPress={() => setIsFollowing(true)}
+        />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  backButton: { position: "absolute", left: 16, bottom: CONTROL_BOTTOM },
-  followButton: { position: "absolute", right: 16, bottom: CONTROL_BOTTOM },
+  // Two buttons on each side leave the user's marker uncovered at 320 pt.
+  controls: { position: "absolute", bottom: CONTROL_BOTTOM, flexDirection: "row", gap: 8 },
+  leftControls: { left: 16 },
+  rightControls: { right: 16 },
 });

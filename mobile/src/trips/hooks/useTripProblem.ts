@@ -1,9 +1,7 @@
 import { usePermissionProblems } from "@/alerts/hooks/usePermissionProblems";
-import type { PermissionProblem } from "@/alerts/permissionProblem";
+import { isBlockingProblem, type PermissionProblem } from "@/alerts/permissionProblem";
 
 /** Returns the most serious problem that affects a trip, which needs neither "Always" nor push. */
 export function useTripProblem(): PermissionProblem | undefined {
-  return usePermissionProblems().find(
-    (problem) => problem !== "whileUsingOnly" && problem !== "pushFailed",
-  );
+  return usePermissionProblems().find(isBlockingProblem);
 }

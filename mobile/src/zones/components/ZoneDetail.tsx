@@ -14,6 +14,7 @@ import { Button } from "@/ui/Button";
 
 import { usePlanningDate } from "../planningDate";
 import { getZoneGeometry } from "../zoneGeometry";
+import { OtherCodes } from "./OtherCodes";
 import { PrincipleList } from "./PrincipleList";
 import { ZoneContacts } from "./ZoneContacts";
 import { ZoneHeader } from "./ZoneHeader";
@@ -58,6 +59,7 @@ export function ZoneDetail({ zone, headerAction }: ZoneDetailProps): ReactElemen
       )}
       <ContentText variant="secondary" color="textSecondary" item={zone} field="desc" />
       <TideSummary point={getZoneGeometry(zone).anchor} date={date} />
+      <OtherCodes zone={zone} />
       <ZoneSpecies zone={zone} />
     </View>
   );

@@ -1,0 +1,1 @@
+export { ZoneSearchScreen as default } from "@/zones/components/ZoneSearchScreen";
