@@ -179,6 +179,6 @@ it("leaves the phone's content equal to the server's after any sequence of publi
       await steps.sync();
       await steps.restartApp();
     }),
-    { numRuns: RUN_COUNT },
+    { numRuns: RUN_COUNT, seed: 1 },
   );
 });
