@@ -73,6 +73,15 @@ it("shows no tides for the rest of Wales", async () => {
   expect(getTideLabels()).toEqual([]);
 });
 
+it("opens a port from the list for the rest of Wales", async () => {
+  await renderApp("/tides");
+  selectOption("Elsewhere in Wales");
+
+  fireEvent.press(screen.getByRole("button", { name: "Fishguard" }));
+
+  expect(screen.getByRole("radio", { name: "Fishguard" })).toBeChecked();
+});
+
 it("leads from a day without rows to a day that has them", async () => {
   await renderApp("/tides?date=2040-01-01");
   expect(screen.getByText("No tide times for this day")).toBeOnTheScreen();

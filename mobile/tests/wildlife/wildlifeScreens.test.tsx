@@ -138,7 +138,9 @@ it("says when a species is not in the guide", async () => {
 it("lists a nearby record with its date and count", async () => {
   await renderNearbyRecords();
 
-  expect(screen.getByText("9 September 2027 · Count: 14")).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(/^9 September 2027, Grid square SM70, Count: 14,/),
+  ).toBeOnTheScreen();
 });
 
 it("asks for nearby records with the position rounded to about 1 km", async () => {

@@ -44,7 +44,7 @@ export const tides: WelshStrings<typeof english> = {
     title: "Ddim ar gael yma eto",
     message:
       "Dim ond amseroedd llanw Sir Benfro sydd ar gael. Edrychwch ar dabl llanw lleol cyn cychwyn.",
-    action: "Gweld llanw Sir Benfro",
+    ports: "Llanw Sir Benfro",
   },
   noRows: {
     title: "Dim amseroedd llanw i’r diwrnod hwn",

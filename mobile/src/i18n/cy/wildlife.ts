@@ -58,7 +58,7 @@ export const wildlife: WelshStrings<typeof english> = {
     codeOfConduct: "Cod ymddygiad",
     conduct: "Gwylio heb niweidio",
     recentRecords: "Cofnodion diweddar gerllaw",
-    recordCount: "{{date}} · Nifer: {{individualCount}}",
+    recordCount: "Nifer: {{individualCount}}",
     gridSquare: "Sgwâr grid {{gridReference}}",
     sensitiveRecords: "Lleoliadau bras yw’r rhain, er mwyn gwarchod y rhywogaeth.",
     report: "Adrodd",

@@ -40,7 +40,7 @@ export const tides = {
     choice: "Elsewhere in Wales",
     title: "Not available here yet",
     message: "Tide times cover Pembrokeshire only. Check a local tide table before you set out.",
-    action: "See Pembrokeshire tides",
+    ports: "Pembrokeshire tides",
   },
   noRows: {
     title: "No tide times for this day",

@@ -51,7 +51,7 @@ export const wildlife = {
     codeOfConduct: "Code of conduct",
     conduct: "Watch without harm",
     recentRecords: "Recent records nearby",
-    recordCount: "{{date}} · Count: {{individualCount}}",
+    recordCount: "Count: {{individualCount}}",
     gridSquare: "Grid square {{gridReference}}",
     sensitiveRecords: "Positions are approximate, to protect this species.",
     report: "Report a sighting",

@@ -15,6 +15,7 @@ import { useToday } from "@/ui/useNow";
 import { getSelectableDates } from "../tideDates";
 import { findTidePort, getListedPorts, getPortNames } from "../tidePorts";
 import { PortTides } from "./PortTides";
+import { TideCoverage } from "./TideCoverage";
 
 function findLocalPortId(content: Content): string | undefined {
   const fix = getLatestFix();
@@ -72,12 +73,7 @@ export function TidesScreen({ linkedPortId, linkedDate }: TidesScreenProps): Rea
           />
         </ChipRow>
         {isElsewhere ? (
-          <EmptyState
-            icon="waves"
-            title={t("tides.elsewhere.title")}
-            message={t("tides.elsewhere.message")}
-            action={{ label: t("tides.elsewhere.action"), onPress: () => setIsElsewhere(false) }}
-          />
+          <TideCoverage ports={ports} onSelectPort={selectPort} />
         ) : (
           <PortTides
             port={selectedPort}

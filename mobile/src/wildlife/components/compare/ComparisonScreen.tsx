@@ -7,13 +7,13 @@ import { useContentItem } from "@/content/contentStore";
 import { Grid } from "@/ui/Grid";
 import { NavigationHeader } from "@/ui/Header";
 import { NotFoundScreen } from "@/ui/NotFoundScreen";
+import { NumberedRow } from "@/ui/NumberBadge";
 import { ScrollScreen } from "@/ui/Screen";
 import { SeasonBar } from "@/ui/SeasonBar";
 import { Tag, TagList } from "@/ui/Tag";
 import { useIsLargeText } from "@/ui/useLayout";
 
 import { useCurrentMonth } from "../../hooks/useCurrentMonth";
-import { FieldMarkList } from "../FieldMarkList";
 import { ComparisonPicture } from "./ComparisonPicture";
 import { COLUMN_GAP, ComparisonRow } from "./ComparisonRow";
 
@@ -64,14 +64,19 @@ export function ComparisonScreen({
       <ComparisonRow
         {...layout}
         title={t("wildlife.compare.fieldMarks")}
-        renderCell={({ fieldMarks }) => (
-          <FieldMarkList fieldMarks={fieldMarks} variant="secondary" />
-        )}
+        rowCount={Math.max(...pair.map(({ fieldMarks }) => fieldMarks.length))}
+        renderCell={({ fieldMarks }, rowIndex) =>
+          rowIndex < fieldMarks.length && (
+            <NumberedRow value={rowIndex + 1}>
+              <ContentText item={fieldMarks[rowIndex]} field="text" variant="secondary" />
+            </NumberedRow>
+          )
+        }
       />
       <ComparisonRow
         {...layout}
         title={t("wildlife.compare.size")}
-        renderCell={(species) => <ContentText item={species} field="size" />}
+        renderCell={(species) => <ContentText item={species} field="size" variant="bodyStrong" />}
       />
       <ComparisonRow
         {...layout}

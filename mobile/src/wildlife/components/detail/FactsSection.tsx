@@ -1,33 +1,45 @@
 import type { Species } from "@glannau/core/content/species";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { useContentText } from "@/content/useContentText";
 import { AppText } from "@/ui/AppText";
-import { Icon } from "@/ui/Icon";
 import { Section } from "@/ui/Section";
+import { applyOpacity, createThemedStyles, radii } from "@/ui/theme";
 
 export function FactsSection({ species }: { species: Species }): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const getText = useContentText();
   const facts = getText(species, "facts")
     .split("\n")
     .filter((line) => line.trim() !== "");
   if (facts.length === 0) return null;
+
+  const [firstFact, ...otherFacts] = facts;
   return (
     <Section title={t("wildlife.detail.facts")}>
-      {facts.map((fact) => (
-        <View key={fact} style={styles.fact}>
-          <Icon name="star-four-points-small" />
-          <AppText style={styles.text}>{fact}</AppText>
-        </View>
-      ))}
+      <View style={styles.panel}>
+        <AppText variant="name" color="primary">
+          {firstFact}
+        </AppText>
+        {otherFacts.map((fact) => (
+          <View key={fact} style={styles.fact}>
+            <AppText variant="secondary">{fact}</AppText>
+          </View>
+        ))}
+      </View>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  fact: { flexDirection: "row", alignItems: "flex-start", gap: 6 },
-  text: { flex: 1 },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: {
+    gap: 12,
+    padding: 16,
+    borderRadius: radii.card,
+    backgroundColor: colors.primaryContainer,
+  },
+  fact: { paddingTop: 12, borderTopWidth: 1, borderTopColor: applyOpacity(colors.primary, 0.18) },
+}));

@@ -7,17 +7,16 @@ import { ListRow } from "@/ui/ListRow";
 import { Section } from "@/ui/Section";
 
 import { type Answers, type Question, QUESTIONS } from "../../answers";
+import { AnswerThumbnail } from "./AnswerThumbnail";
 
 interface AnswerSummaryProps {
   answers: Answers;
   onEdit: (question: Question) => void;
 }
 
-export function AnswerSummary({
-  answers: { kind, setting, sizeClass, colours },
-  onEdit,
-}: AnswerSummaryProps): ReactElement {
+export function AnswerSummary({ answers, onEdit }: AnswerSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const { kind, setting, sizeClass, colours } = answers;
   const answerLabels: Record<Question, string | undefined> = {
     kind: kind && t(`wildlife.identify.kinds.${kind}`),
     setting: setting && t(`wildlife.identify.settings.${setting}`),
@@ -30,6 +29,7 @@ export function AnswerSummary({
         {QUESTIONS.map((question) => (
           <ListRow
             key={question}
+            leading={<AnswerThumbnail question={question} answers={answers} />}
             title={t(`wildlife.identify.questionNames.${question}`)}
             subtitle={answerLabels[question] ?? t("wildlife.identify.skipped")}
             trailing={<Icon name="pencil-outline" />}

@@ -8,22 +8,10 @@ import { Grid } from "@/ui/Grid";
 import { applyOpacity, createThemedStyles, radii } from "@/ui/theme";
 import { useColumnCount } from "@/ui/useLayout";
 
+import { SWATCHES } from "./optionArtwork";
 import { OptionCard } from "./OptionCard";
 
 const MIN_OPTION_WIDTH = 135;
-
-const SWATCHES: Record<Colour, string> = {
-  black: "#1D2226",
-  white: "#FCFAF4",
-  grey: "#9BA5A8",
-  brown: "#7C5A3A",
-  red: "#B9322C",
-  orange: "#EA8331",
-  yellow: "#EDCB4F",
-  green: "#5A8F48",
-  blue: "#4C7FC0",
-  pink: "#D783B5",
-};
 
 interface ColourOptionsProps {
   selectedColours: readonly Colour[] | undefined;

@@ -1,26 +1,12 @@
-import { SPECIES_KINDS, type SpeciesKind } from "@glannau/core/content/species";
+import { SPECIES_KINDS } from "@glannau/core/content/species";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type Answers, type Question, SETTINGS } from "../../answers";
 import { ColourOptions } from "./ColourOptions";
+import { getSettingIllustrationId, KIND_ILLUSTRATION_IDS } from "./optionArtwork";
 import { PictureOptions } from "./PictureOptions";
 import { SizeOptions } from "./SizeOptions";
-
-const KIND_ILLUSTRATION_IDS: Record<SpeciesKind, string> = {
-  gull: "herring-gull",
-  "diving-bird": "puffin",
-  wader: "oystercatcher",
-  "land-bird": "stonechat",
-  "furred-mammal": "grey-seal",
-  dolphin: "bottlenose-dolphin",
-  fish: "mackerel",
-  crab: "shore-crab",
-  shell: "common-cockle",
-  "soft-animal": "compass-jellyfish",
-  plant: "thrift",
-  seaweed: "bladder-wrack",
-};
 
 interface QuestionOptionsProps {
   question: Question;
@@ -54,7 +40,7 @@ export function QuestionOptions({
           selectedValue={answers.setting}
           maxColumnCount={2}
           getLabel={(setting) => t(`wildlife.identify.settings.${setting}`)}
-          getIllustrationId={(setting) => `habitat-${setting}`}
+          getIllustrationId={getSettingIllustrationId}
           onSelect={(setting) => onAnswer({ setting })}
         />
       );

@@ -1,22 +1,17 @@
 import { SIZE_CLASSES, type SizeClass } from "@glannau/core/content/species";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/ui/AppText";
 import { Grid } from "@/ui/Grid";
-import { Icon, type IconName } from "@/ui/Icon";
-import { createThemedStyles, radii } from "@/ui/theme";
+import { useIsLargeText } from "@/ui/useLayout";
 
 import { OptionCard } from "./OptionCard";
+import { SizeRuler } from "./SizeRuler";
+import { SizeThumbnail } from "./SizeThumbnail";
 
-const SIZE_ICONS: Record<SizeClass, { name: IconName; size: number }> = {
-  tiny: { name: "thumb-up", size: 20 },
-  small: { name: "hand-back-right", size: 28 },
-  medium: { name: "bag-personal", size: 36 },
-  large: { name: "human-child", size: 48 },
-  huge: { name: "human-male", size: 66 },
-};
+const THUMBNAIL_SIZE = 76;
 
 interface SizeOptionsProps {
   selectedSizeClass: SizeClass | undefined;
@@ -25,7 +20,7 @@ interface SizeOptionsProps {
 
 export function SizeOptions({ selectedSizeClass, onSelect }: SizeOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Grid columnCount={1} gap={8}>
       {SIZE_CLASSES.map((sizeClass) => {
@@ -40,14 +35,13 @@ export function SizeOptions({ selectedSizeClass, onSelect }: SizeOptionsProps): 
             onPress={() => onSelect(sizeClass)}
             style={styles.option}
           >
-            <View style={styles.iconFrame}>
-              <Icon {...SIZE_ICONS[sizeClass]} />
-            </View>
-            <View style={styles.text}>
-              <AppText variant="bodyStrong">{title}</AppText>
-              <AppText variant="secondary" color="textSecondary">
+            {!isLargeText && <SizeThumbnail sizeClass={sizeClass} size={THUMBNAIL_SIZE} />}
+            <View style={styles.content}>
+              <AppText variant="name">{title}</AppText>
+              <AppText variant="secondary" color="textSecondary" style={styles.range}>
                 {range}
               </AppText>
+              <SizeRuler sizeClass={sizeClass} />
             </View>
           </OptionCard>
         );
@@ -56,15 +50,8 @@ export function SizeOptions({ selectedSizeClass, onSelect }: SizeOptionsProps): 
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  option: { flexDirection: "row", alignItems: "center", gap: 14, padding: 8 },
-  iconFrame: {
-    width: 72,
-    height: 72,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.thumbnail,
-    backgroundColor: colors.primaryContainer,
-  },
-  text: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  option: { flexDirection: "row", alignItems: "center", gap: 8, padding: 8 },
+  content: { flex: 1, paddingHorizontal: 6, paddingVertical: 4 },
+  range: { marginBottom: 6 },
+});
