@@ -55,8 +55,16 @@ export const reports: WelshStrings<typeof english> = {
     unreadable_other: UNREADABLE_REPORTS,
     emptyTitle: "Dim adroddiadau eto",
     emptyMessage:
-      "Wedi gweld morlo, planhigyn goresgynnol neu longddrylliad yn y tywod? Mae eich adroddiad yn helpu i warchod yr arfordir, ac nid oes angen signal i’w greu.",
+      "Wedi gweld morlo, planhigyn goresgynnol neu longddrylliad yn y tywod? Mae eich adroddiad yn helpu i warchod yr arfordir.",
     emptyAction: "Creu adroddiad",
+    offlineTip: {
+      title: "Nid oes angen signal",
+      message: "Caiff ei gadw ar eich ffôn a’i anfon wedyn.",
+    },
+    unidentifiedTip: {
+      title: "Ddim yn siŵr beth ydyw?",
+      message: "Ychwanegwch lun neu ddisgrifiad.",
+    },
   },
   upload: {
     sendingReport: "Yn anfon yr adroddiad…",
@@ -101,7 +109,7 @@ export const reports: WelshStrings<typeof english> = {
     draftSaved: "Wedi’i gadw",
     saveFailed: "Heb ei gadw. Gwnewch le ar eich ffôn a cheisiwch eto.",
     submit: "Cyflwyno",
-    saveChanges: "Cadw’r newidiadau",
+    saveChanges: "Cadw",
     deleteDraft: "Dileu’r drafft",
     discardTitle: "Dileu eich newidiadau?",
     discardMessages: {
@@ -131,7 +139,7 @@ export const reports: WelshStrings<typeof english> = {
     notSureHint: "Neu ddim ar y rhestr. Ychwanegwch lun neu nodyn.",
     newSite: "Safle newydd",
     newSiteHint: "Un nad yw yn y canllaw hwn",
-    searchSpecies: "Enw’r rhywogaeth",
+    searchSpecies: "Rhywogaeth",
     searchSites: "Enw’r safle",
     noResultsTitle: "Dim byd yn cyfateb",
     noResultsMessage:
@@ -166,7 +174,7 @@ export const reports: WelshStrings<typeof english> = {
   photos: {
     title: "Lluniau",
     optionalHint: "dewisol, hyd at {{maxPhotoCount}}",
-    requiredHint: "1 i {{maxPhotoCount}}",
+    requiredHint: "gofynnol, hyd at {{maxPhotoCount}}",
     siteAdvice:
       "Tynnwch un llun eang sy’n dangos tirnod, yna’r manylion gyda rhywbeth i ddangos eu maint.",
     camera: "Camera",
@@ -206,7 +214,7 @@ export const reports: WelshStrings<typeof english> = {
     agreement:
       "Rwy’n cytuno i rannu’r adroddiad hwn, fy enw a’m cyfeiriad e-bost â’r sefydliad hwn.",
     licence:
-      "Gall gyhoeddi’r cofnod a’r lluniau o dan drwydded CC BY, gyda’ch enw ond byth gyda’ch cyfeiriad e-bost.",
+      "Gall gyhoeddi’r cofnod a’r lluniau o dan drwydded CC\u00a0BY, gyda’ch enw ond byth gyda’ch cyfeiriad e-bost.",
     privacyLink: "Hysbysiad preifatrwydd",
   },
   detail: {
@@ -218,6 +226,7 @@ export const reports: WelshStrings<typeof english> = {
     pendingEdit: "Mae gennych newidiadau sydd heb eu cyflwyno.",
     reviewChanges: "Gweld y newidiadau",
     locationTitle: "Ble a phryd",
+    fieldsTitle: "Am yr adroddiad hwn",
     reference: "Cyfeirnod",
     delete: "Dileu’r adroddiad",
     deleteTitle: "Dileu’r adroddiad hwn?",

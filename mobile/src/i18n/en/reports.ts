@@ -38,8 +38,10 @@ export const reports = {
       "{{count}} saved reports couldn’t be opened. They’re still on this phone: restart the app to try again.",
     emptyTitle: "No reports yet",
     emptyMessage:
-      "Seen a seal, an invasive plant or a wreck in the sand? Your report helps to protect the coast, and you can make it with no signal.",
+      "Seen a seal, an invasive plant or a wreck in the sand? Your report helps to protect the coast.",
     emptyAction: "Make a report",
+    offlineTip: { title: "No signal needed", message: "It’s saved on your phone and sent later." },
+    unidentifiedTip: { title: "Not sure what it is?", message: "Add a photo or describe it." },
   },
   upload: {
     sendingReport: "Sending the report…",
@@ -147,7 +149,7 @@ export const reports = {
   photos: {
     title: "Photos",
     optionalHint: "optional, up to {{maxPhotoCount}}",
-    requiredHint: "1 to {{maxPhotoCount}}",
+    requiredHint: "required, up to {{maxPhotoCount}}",
     siteAdvice: "Take one wide view with a landmark, then details with something for scale.",
     camera: "Camera",
     library: "Library",
@@ -182,7 +184,7 @@ export const reports = {
     localCentre: "The local environmental records centre",
     agreement: "I agree to share this report, my name and my email address with this organisation.",
     licence:
-      "It may publish the record and photos under the CC BY licence, with your name but never your email address.",
+      "It may publish the record and photos under the CC\u00a0BY licence, with your name but never your email address.",
     privacyLink: "Privacy notice",
   },
   detail: {
@@ -194,6 +196,7 @@ export const reports = {
     pendingEdit: "You made changes that you haven’t submitted.",
     reviewChanges: "Review changes",
     locationTitle: "Where and when",
+    fieldsTitle: "About this report",
     reference: "Reference",
     delete: "Delete report",
     deleteTitle: "Delete this report?",

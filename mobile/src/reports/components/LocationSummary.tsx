@@ -13,6 +13,9 @@ import { useLocationName } from "../hooks/useLocationName";
 const MAP_HEIGHT = 116;
 const MAP_RADIUS_M = 900;
 
+/** A 10 km square is written without spaces: "SM70". */
+const UNSPACED_RESOLUTION_M = 10_000;
+
 /** Takes `lat` and `lon` as numbers, so that typing in the form does not redraw the map. */
 export function LocationMap({ lat, lon }: LatLon): ReactElement | null {
   const point = { lat, lon };
@@ -36,7 +39,9 @@ interface LocationTextProps extends LatLon {
 export function LocationText({ lat, lon, accuracyM }: LocationTextProps): ReactElement {
   const { t } = useTranslation();
   const name = useLocationName({ lat, lon });
-  const gridReference = getGridReference({ lat, lon }, getGridResolutionM(accuracyM), " ");
+  const resolutionM = getGridResolutionM(accuracyM);
+  const separator = resolutionM === UNSPACED_RESOLUTION_M ? "" : " ";
+  const gridReference = getGridReference({ lat, lon }, resolutionM, separator);
   const source =
     accuracyM === undefined
       ? t("reports.mapPin")

@@ -5,17 +5,14 @@ import { AppText } from "@/ui/AppText";
 
 import { useRecipientName } from "../hooks/useRecipientName";
 import type { ReportValues } from "../report";
-import { ActionRow } from "./ActionRow";
+import { FieldRow } from "./FieldRow";
 
 export function RecipientRow({ values }: { values: ReportValues }): ReactElement {
   const { t } = useTranslation();
   const recipientName = useRecipientName(values);
   return (
-    <ActionRow>
-      <AppText variant="caption" color="textSecondary">
-        {t("reports.consent.recipient")}
-      </AppText>
+    <FieldRow icon="bank-outline" label={t("reports.consent.recipient")}>
       <AppText variant="bodyStrong">{recipientName}</AppText>
-    </ActionRow>
+    </FieldRow>
   );
 }

@@ -39,6 +39,7 @@ export function UploadFailure({ report }: { report: Report }): ReactElement {
         label={t("common.retry")}
         accessibilityLabel={t("reports.upload.retryLabel", { title: getTitle(report) })}
         onPress={() => runUserAction("retry a report", retryReport(report.localId))}
+        style={styles.button}
       />
     </View>
   );
@@ -46,5 +47,7 @@ export function UploadFailure({ report }: { report: Report }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 10 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 2 },
+  // The text takes the spare width of a shared line, so the button fills only a line of its own.
+  text: { flexGrow: 1000, flexShrink: 1, flexBasis: 180, gap: 2 },
+  button: { flexGrow: 1 },
 });

@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { AppText } from "@/ui/AppText";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { DetailScreen } from "@/ui/DetailScreen";
 import { navigateBack } from "@/ui/navigateBack";
-import { Tag, TagList } from "@/ui/Tag";
 import { runUserAction } from "@/ui/toast";
 
 import { confirmDeletion } from "../../confirmations";
@@ -17,8 +15,8 @@ import { openReportForm } from "../../reportRoutes";
 import { deleteReport, pauseUpload, useReports } from "../../reportStore";
 import { ReportNotFound } from "../ReportNotFound";
 import { ReportPicture } from "../ReportPicture";
-import { StatusTag } from "../StatusTag";
 import { ReportFields } from "./ReportFields";
+import { ReportHeading } from "./ReportHeading";
 import { StatusCard } from "./StatusCard";
 
 export function ReportDetailScreen({ localId }: { localId: string }): ReactElement {
@@ -29,7 +27,7 @@ export function ReportDetailScreen({ localId }: { localId: string }): ReactEleme
   const report = useReports().find((candidate) => candidate.localId === localId) ?? deletedReport;
   if (report === undefined) return <ReportNotFound />;
 
-  const { status, type, condition } = report;
+  const { status } = report;
   const isEditable = status !== "uploading" && status !== "sent";
   const openForm = (): void => openReportForm(localId);
 
@@ -55,18 +53,7 @@ export function ReportDetailScreen({ localId }: { localId: string }): ReactEleme
         isEditable && <Button icon="pencil-outline" label={t("common.edit")} onPress={openForm} />
       }
     >
-      <View style={styles.heading}>
-        <AppText role="heading" variant="title">
-          {getTitle(report)}
-        </AppText>
-        <TagList>
-          <StatusTag status={status} />
-          <Tag label={t(`reports.types.${type}`)} />
-          {type === "archaeology" && condition && (
-            <Tag label={t(`reports.conditions.${condition}.name`)} />
-          )}
-        </TagList>
-      </View>
+      <ReportHeading report={report} />
       {report.pendingEdit && (
         <Banner
           tone="warning"
@@ -91,7 +78,6 @@ export function ReportDetailScreen({ localId }: { localId: string }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  picture: { height: 270 },
-  heading: { gap: 10 },
+  picture: { width: "100%", aspectRatio: 13 / 9 },
   deleteButton: { marginTop: 8 },
 });

@@ -7,17 +7,42 @@ import { Section } from "@/ui/Section";
 
 import { useDateTimeFormat } from "../../hooks/useDateTimeFormat";
 import { getReportPoint, type Report } from "../../report";
-import { ActionRow } from "../ActionRow";
+import { FieldRow } from "../FieldRow";
 import { LocationMap, LocationText } from "../LocationSummary";
 import { PhotoTiles } from "../PhotoTiles";
+
+function TextFieldsSection({ report }: { report: Report }): ReactElement | null {
+  const { t } = useTranslation();
+  const contactDetails = `${report.contactName}\n${report.contactEmail}`.trim();
+  const reference = report.status === "sent" ? report.serverId : undefined;
+  const fields = [
+    { icon: "text-box-outline", label: t("reports.form.notes"), value: report.notes.trim() },
+    { icon: "account-outline", label: t("reports.contact.title"), value: contactDetails },
+    { icon: "pound", label: t("reports.detail.reference"), value: reference },
+  ] as const;
+  const filledFields = fields.filter(({ value }) => value);
+  if (filledFields.length === 0) return null;
+
+  return (
+    <Section title={t("reports.detail.fieldsTitle")}>
+      <CardList>
+        {filledFields.map(({ icon, label, value }) => (
+          <FieldRow key={label} icon={icon} label={label}>
+            <AppText selectable variant="secondary">
+              {value}
+            </AppText>
+          </FieldRow>
+        ))}
+      </CardList>
+    </Section>
+  );
+}
 
 /** What the user submitted, read-only. */
 export function ReportFields({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const formatDateTime = useDateTimeFormat();
   const point = getReportPoint(report);
-  const notes = report.notes.trim();
-  const contactDetails = `${report.contactName}\n${report.contactEmail}`.trim();
 
   return (
     <>
@@ -25,13 +50,13 @@ export function ReportFields({ report }: { report: Report }): ReactElement {
         <CardList>
           {point && <LocationMap {...point} />}
           {point && (
-            <ActionRow>
+            <FieldRow icon="map-marker-outline">
               <LocationText {...point} accuracyM={report.accuracyM} />
-            </ActionRow>
+            </FieldRow>
           )}
-          <ActionRow>
+          <FieldRow icon="calendar-blank-outline">
             <AppText>{formatDateTime(new Date(report.observedAt))}</AppText>
-          </ActionRow>
+          </FieldRow>
         </CardList>
       </Section>
       {report.photos.length > 0 && (
@@ -39,23 +64,7 @@ export function ReportFields({ report }: { report: Report }): ReactElement {
           <PhotoTiles photos={report.photos} />
         </Section>
       )}
-      {notes !== "" && (
-        <Section title={t("reports.form.notes")}>
-          <AppText selectable>{notes}</AppText>
-        </Section>
-      )}
-      {contactDetails !== "" && (
-        <Section title={t("reports.contact.title")}>
-          <AppText>{contactDetails}</AppText>
-        </Section>
-      )}
-      {report.status === "sent" && report.serverId !== undefined && (
-        <Section title={t("reports.detail.reference")}>
-          <AppText selectable variant="secondary" color="textSecondary">
-            {report.serverId}
-          </AppText>
-        </Section>
-      )}
+      <TextFieldsSection report={report} />
     </>
   );
 }

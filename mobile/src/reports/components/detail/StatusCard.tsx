@@ -3,12 +3,30 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/ui/AppText";
-import { CardList } from "@/ui/Card";
+import { Card, Divider } from "@/ui/Card";
+import { Icon } from "@/ui/Icon";
+import { tones, useTheme } from "@/ui/theme";
 
-import type { Report } from "../../report";
+import type { Report, ReportStatus } from "../../report";
+import { STATUS_STYLES } from "../../statusStyles";
 import { RecipientRow } from "../RecipientRow";
 import { UploadFailure } from "../UploadFailure";
 import { UploadProgress } from "../UploadProgress";
+
+function StatusHeader({ status }: { status: ReportStatus }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { icon, tone } = STATUS_STYLES[status];
+  const { foreground, background } = tones[tone];
+  return (
+    <View style={[styles.header, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} color={foreground} />
+      <AppText variant="bodyStrong" color={foreground} style={styles.status}>
+        {t(`reports.statuses.${status}`)}
+      </AppText>
+    </View>
+  );
+}
 
 function StatusMessage({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
@@ -19,16 +37,28 @@ function StatusMessage({ report }: { report: Report }): ReactElement {
   );
 }
 
-/** What the report's status means, and which body the report is for. */
+/** The report's status, what it means, and which body the report is for. */
 export function StatusCard({ report }: { report: Report }): ReactElement {
   return (
-    <CardList>
+    <Card>
+      <StatusHeader status={report.status} />
       <View style={styles.message}>
         <StatusMessage report={report} />
       </View>
+      <Divider />
       <RecipientRow values={report} />
-    </CardList>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ message: { padding: 14 } });
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+  },
+  status: { flex: 1 },
+  message: { paddingHorizontal: 16, paddingVertical: 12 },
+});

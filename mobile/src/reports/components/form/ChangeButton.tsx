@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/ui/Button";
+import { useIsLargeText } from "@/ui/useLayout";
 
 interface ChangeButtonProps {
   /** Names the value that the button changes. */
@@ -11,5 +12,6 @@ interface ChangeButtonProps {
 
 export function ChangeButton(props: ChangeButtonProps): ReactElement {
   const { t } = useTranslation();
-  return <Button isCompact variant="text" label={t("common.change")} {...props} />;
+  const variant = useIsLargeText() ? "tonal" : "text";
+  return <Button isCompact variant={variant} label={t("common.change")} {...props} />;
 }

@@ -35,6 +35,12 @@ export function Checkbox({ label, isChecked, isInvalid, onChange }: CheckboxProp
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TARGET_SIZE, flexDirection: "row", alignItems: "center", gap: 10 },
-  label: { flex: 1 },
+  row: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: 8,
+    paddingVertical: 8,
+  },
+  label: { flex: 1, alignSelf: "center" },
 });

@@ -48,4 +48,6 @@ export function ConsentSection({ ref, form }: SectionProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ agreement: { gap: 8, padding: 14 } });
+const styles = StyleSheet.create({
+  agreement: { paddingHorizontal: 14, paddingTop: 8, paddingBottom: 14 },
+});

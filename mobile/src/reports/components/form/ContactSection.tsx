@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
+import { StyleSheet, type TextInput, View } from "react-native";
 
 import { usePreferences } from "@/preferences/preferencesStore";
 import { TextField } from "@/ui/TextField";
@@ -30,30 +30,32 @@ export function ContactSection({
 
   return (
     <FormSection ref={ref}>
-      <TextField
-        label={t("reports.contact.name")}
-        value={values.contactName}
-        error={errors.contactName}
-        onChangeText={(contactName) => changeValues({ contactName })}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => emailInputRef.current?.focus()}
-      />
-      <TextField
-        ref={emailInputRef}
-        label={t("reports.contact.email")}
-        value={values.contactEmail}
-        error={errors.contactEmail}
-        onChangeText={(contactEmail) => changeValues({ contactEmail })}
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        inputMode="email"
-        enterKeyHint="done"
-      />
+      <View style={styles.fields}>
+        <TextField
+          label={t("reports.contact.name")}
+          value={values.contactName}
+          error={errors.contactName}
+          onChangeText={(contactName) => changeValues({ contactName })}
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => emailInputRef.current?.focus()}
+        />
+        <TextField
+          ref={emailInputRef}
+          label={t("reports.contact.email")}
+          value={values.contactEmail}
+          error={errors.contactEmail}
+          onChangeText={(contactEmail) => changeValues({ contactEmail })}
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          inputMode="email"
+          enterKeyHint="done"
+        />
+      </View>
       {!isAlreadySaved && (
         <Checkbox
           label={t("reports.contact.remember")}
@@ -64,3 +66,5 @@ export function ContactSection({
     </FormSection>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: 18 } });

@@ -71,5 +71,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontSize: 19,
     textAlign: "center",
   },
-  wideInput: { width: 128 },
+  wideInput: { flexGrow: 1 },
 }));

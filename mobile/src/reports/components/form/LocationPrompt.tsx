@@ -6,6 +6,7 @@ import { AppText } from "@/ui/AppText";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { useTheme } from "@/ui/theme";
+import { useIsLargeText } from "@/ui/useLayout";
 
 import type { GpsSearch } from "../../hooks/useGpsSearch";
 
@@ -18,10 +19,11 @@ interface LocationPromptProps {
 export function LocationPrompt({ gps, onOpenMap }: LocationPromptProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const isSearching = gps.status === "searching";
   return (
     <View style={styles.prompt}>
-      <View style={styles.status}>
+      <View style={[styles.status, !isLargeText && styles.row]}>
         {isSearching ? (
           <ActivityIndicator aria-hidden color={colors.primary} />
         ) : (
@@ -57,8 +59,9 @@ export function LocationPrompt({ gps, onOpenMap }: LocationPromptProps): ReactEl
 
 const styles = StyleSheet.create({
   prompt: { gap: 12, padding: 14 },
-  status: { flexDirection: "row", alignItems: "center", gap: 10 },
-  message: { flex: 1 },
+  status: { alignItems: "flex-start", gap: 10 },
+  row: { flexDirection: "row", alignItems: "center" },
+  message: { flexShrink: 1 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,60 +2,20 @@ import type { LocalDate } from "@glannau/core/time/londonTime";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { formatRelativeDate } from "@/i18n/formatDate";
 import { useLanguage } from "@/i18n/i18n";
-import { useIsOnline } from "@/network/connectionStore";
 import { AppText } from "@/ui/AppText";
-import { Banner } from "@/ui/Banner";
-import { EmptyState } from "@/ui/EmptyState";
-import { LargeTitle } from "@/ui/Header";
-import { IconButton } from "@/ui/IconButton";
 import { Screen, ScrollScreen } from "@/ui/Screen";
 import { SCREEN_MARGIN } from "@/ui/theme";
-import { useIsLargeText } from "@/ui/useLayout";
 import { useToday } from "@/ui/useNow";
 
 import { groupReportsByDate } from "../../groupReports";
-import { openNewReport } from "../../reportRoutes";
-import { useReports, useUnreadableReportCount } from "../../reportStore";
+import { useReports } from "../../reportStore";
+import { EmptyReportList } from "./EmptyReportList";
 import { ReportCard } from "./ReportCard";
-
-function ListHeader(): ReactElement {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const isLargeText = useIsLargeText();
-  const unreadableCount = useUnreadableReportCount();
-  const hasWaitingReports = useReports().some(
-    ({ status }) => status === "queued" || status === "failed",
-  );
-  return (
-    <View style={styles.header}>
-      <View style={[styles.titleRow, isLargeText && styles.wrappingRow]}>
-        <View style={styles.title}>
-          <LargeTitle title={t("reports.title")} />
-        </View>
-        <IconButton
-          variant="primary"
-          icon="plus"
-          label={t("reports.newReport")}
-          onPress={openNewReport}
-        />
-      </View>
-      {!isOnline && hasWaitingReports && (
-        <Banner icon="cloud-off-outline" message={t("reports.list.offline")} />
-      )}
-      {unreadableCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="file-alert-outline"
-          message={t("reports.list.unreadable", { count: unreadableCount })}
-        />
-      )}
-    </View>
-  );
-}
+import { ReportListHeader } from "./ReportListHeader";
 
 function DateHeading({ date }: { date: LocalDate }): ReactElement {
   const language = useLanguage();
@@ -75,13 +35,8 @@ export function MyReportsScreen({ header }: { header?: ReactNode }): ReactElemen
   if (reports.length === 0) {
     return (
       <ScrollScreen header={header}>
-        <ListHeader />
-        <EmptyState
-          icon="binoculars"
-          title={t("reports.list.emptyTitle")}
-          message={t("reports.list.emptyMessage")}
-          action={{ label: t("reports.list.emptyAction"), onPress: openNewReport }}
-        />
+        <ReportListHeader />
+        <EmptyReportList />
       </ScrollScreen>
     );
   }
@@ -94,7 +49,7 @@ export function MyReportsScreen({ header }: { header?: ReactNode }): ReactElemen
         renderItem={({ item }) =>
           typeof item === "string" ? <DateHeading date={item} /> : <ReportCard report={item} />
         }
-        ListHeaderComponent={ListHeader}
+        ListHeaderComponent={ReportListHeader}
         // By default, a report inserted at the top would stay scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
@@ -105,9 +60,5 @@ export function MyReportsScreen({ header }: { header?: ReactNode }): ReactElemen
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
-  header: { gap: 12, marginBottom: 8 },
-  titleRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 8 },
-  wrappingRow: { flexWrap: "wrap" },
-  title: { flexShrink: 1 },
   date: { paddingTop: 8, paddingBottom: 10 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/ui/AppText";
 import { Card } from "@/ui/Card";
+import { Tag } from "@/ui/Tag";
 import { radii } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { useIsLargeText } from "@/ui/useLayout";
@@ -13,8 +14,8 @@ import { useLocationName } from "../../hooks/useLocationName";
 import { useReportTitle } from "../../hooks/useReportTitle";
 import { getReportPoint, type Report } from "../../report";
 import { openReportDetail, openReportForm } from "../../reportRoutes";
+import { STATUS_STYLES } from "../../statusStyles";
 import { ReportPicture } from "../ReportPicture";
-import { StatusTag } from "../StatusTag";
 import { UploadFailure } from "../UploadFailure";
 import { UploadProgress } from "../UploadProgress";
 
@@ -36,13 +37,14 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
   const getTitle = useReportTitle();
   const summary = useReportSummary(report);
   const { localId, status } = report;
+  const statusLabel = t(`reports.statuses.${status}`);
   const notes = report.notes.trim();
 
   return (
     <Card style={styles.card}>
       <Touchable
         role="button"
-        label={[getTitle(report), t(`reports.statuses.${status}`), summary].join(", ")}
+        label={[getTitle(report), statusLabel, summary].join(", ")}
         onPress={() => (status === "draft" ? openReportForm(localId) : openReportDetail(localId))}
         style={styles.row}
       >
@@ -52,7 +54,7 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
             <AppText variant="name" style={[styles.title, isLargeText && styles.fullWidthTitle]}>
               {getTitle(report)}
             </AppText>
-            <StatusTag status={status} />
+            <Tag label={statusLabel} {...STATUS_STYLES[status]} />
           </View>
           <AppText variant="caption" color="textSecondary">
             {summary}
