@@ -58,6 +58,14 @@ test("Report a new find opens an archaeology report on a new site", async ({ pag
   await expect(page.getByRole("radio", { name: "Archaeology" })).toBeChecked();
 });
 
+test("a card labels a shared illustration as a typical site", async ({ page }) => {
+  await openApp(page, { path: "/archaeology" });
+
+  await expect(page.getByRole("button", { name: "Paddle steamer Albion" })).toContainText(
+    "Picture of a typical site",
+  );
+});
+
 test("a site opens the main map at its position", async ({ page }) => {
   await openApp(page, { path: "/sites/helvetia" });
 

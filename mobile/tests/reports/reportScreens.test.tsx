@@ -134,6 +134,37 @@ it("offers a site's own position when the phone is far from it", async () => {
   ]);
 });
 
+it.each(["/report/new?localId=a", "/report/a"])(
+  "links an archaeology report at %s to the Wrecks and finds code",
+  async (path) => {
+    await openStoredReport(path, { type: "archaeology" });
+
+    await pressButton(/^Wrecks and finds, .*Receiver of Wreck/);
+
+    expect(screen).toHavePathname("/codes/wrecks-and-finds");
+  },
+);
+
+it("shows a new find's location as well as its condition in My Reports", async () => {
+  await openStoredReport("/reports", {
+    type: "archaeology",
+    condition: "exposed",
+    lat: 51.672,
+    lon: -4.696,
+  });
+
+  expect(await screen.findByText(/^Near Tenby.* · Exposed · 09:30$/)).toBeOnTheScreen();
+});
+
+it.each([
+  ["/report/new", "New report"],
+  ["/report/new?localId=a", "Draft report"],
+])("titles the form at %s as %s", async (path, expectedTitle) => {
+  await openStoredReport(path, { status: "draft" });
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
 it("stores 00:30 on 1 July in UTC, and shows it as 1 July", async () => {
   await openSealForm();
 

@@ -43,6 +43,8 @@ export const reports: WelshStrings<typeof english> = {
   photoCount_few: "{{count}} llun",
   photoCount_many: "{{count}} llun",
   photoCount_other: "{{count}} llun",
+  findsAdvice:
+    "Rhaid rhoi gwybod hefyd i’r Derbynnydd Llongddrylliadau am unrhyw beth a godir o longddrylliad.",
   list: {
     offline:
       "Dim signal. Mae eich adroddiadau wedi’u cadw ar y ffôn hwn, a chânt eu hanfon pan ddaw’r signal yn ôl.",
@@ -106,6 +108,7 @@ export const reports: WelshStrings<typeof english> = {
   },
   form: {
     editTitle: "Golygu adroddiad",
+    draftTitle: "Adroddiad drafft",
     draftSaved: "Wedi’i gadw",
     saveFailed: "Heb ei gadw. Gwnewch le ar eich ffôn a cheisiwch eto.",
     submit: "Cyflwyno",

@@ -30,6 +30,7 @@ export const reports = {
   mapPin: "Map pin",
   photoCount_one: "{{count}} photo",
   photoCount_other: "{{count}} photos",
+  findsAdvice: "Anything recovered from a wreck must also be reported to the Receiver of Wreck.",
   list: {
     offline: "No signal. Your reports are saved on this phone and will send when it returns.",
     unreadable_one:
@@ -82,6 +83,7 @@ export const reports = {
   },
   form: {
     editTitle: "Edit report",
+    draftTitle: "Draft report",
     draftSaved: "Draft saved",
     saveFailed: "Not saved. Free up space on your phone and try again.",
     submit: "Submit report",

@@ -13,6 +13,7 @@ import { useReportTitle } from "../../hooks/useReportTitle";
 import type { Report } from "../../report";
 import { openReportForm } from "../../reportRoutes";
 import { deleteReport, pauseUpload, useReports } from "../../reportStore";
+import { FindsAdviceLink } from "../FindsAdviceLink";
 import { ReportNotFound } from "../ReportNotFound";
 import { ReportPicture } from "../ReportPicture";
 import { ReportFields } from "./ReportFields";
@@ -63,6 +64,7 @@ export function ReportDetailScreen({ localId }: { localId: string }): ReactEleme
         />
       )}
       <StatusCard report={report} />
+      {report.type === "archaeology" && <FindsAdviceLink />}
       <ReportFields report={report} />
       {status !== "uploading" && (
         <Button

@@ -6,6 +6,7 @@ import { Banner } from "@/ui/Banner";
 import { CardList } from "@/ui/Card";
 import { RadioRow } from "@/ui/ListRow";
 
+import { FindsAdviceLink } from "../FindsAdviceLink";
 import { FormSection, type SectionProps } from "./FormSection";
 
 export function ConditionSection({ form: { values, changeValues } }: SectionProps): ReactElement {
@@ -26,6 +27,7 @@ export function ConditionSection({ form: { values, changeValues } }: SectionProp
         ))}
       </CardList>
       <Banner tone="warning" icon="alert-outline" message={t("reports.form.siteAdvice")} />
+      <FindsAdviceLink />
     </FormSection>
   );
 }

@@ -6,13 +6,15 @@ import { AppText } from "@/ui/AppText";
 import { NavigationHeader } from "@/ui/Header";
 
 interface FormHeaderProps {
+  isNew: boolean;
   isDraft: boolean;
   isSaved: boolean;
   onClose: () => void;
 }
 
-export function FormHeader({ isDraft, isSaved, onClose }: FormHeaderProps): ReactElement {
+export function FormHeader({ isNew, isDraft, isSaved, onClose }: FormHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const draftTitle = t(isNew ? "reports.newReport" : "reports.form.draftTitle");
   const savedLabel = (
     <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1} style={styles.saved}>
       {t("reports.form.draftSaved")}
@@ -21,7 +23,7 @@ export function FormHeader({ isDraft, isSaved, onClose }: FormHeaderProps): Reac
   return (
     <NavigationHeader
       isModal
-      title={t(isDraft ? "reports.newReport" : "reports.form.editTitle")}
+      title={isDraft ? draftTitle : t("reports.form.editTitle")}
       trailing={isDraft && isSaved && savedLabel}
       onBack={onClose}
     />

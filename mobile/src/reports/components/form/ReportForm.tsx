@@ -80,6 +80,7 @@ export function ReportForm({ baseReport, isNew }: ReportFormProps): ReactElement
       scrollRef={scrollRef}
       header={
         <FormHeader
+          isNew={isNew}
           isDraft={isDraft}
           isSaved={form.isEdited && storage.saveStatus === "saved"}
           onClose={closeForm}

@@ -19,13 +19,15 @@ import { ReportPicture } from "../ReportPicture";
 import { UploadFailure } from "../UploadFailure";
 import { UploadProgress } from "../UploadProgress";
 
-/** Returns "Near Dale · 14:05 · 2 photos", with a site's condition in place of its location. */
+/** Returns "Near Dale · 14:05 · 2 photos", with any condition. A listed site needs no location. */
 function useReportSummary(report: Report): string {
   const { t } = useTranslation();
   const locationName = useLocationName(getReportPoint(report));
   const condition = report.type === "archaeology" ? report.condition : undefined;
+  const isListedSite = report.type === "archaeology" && report.siteId !== undefined;
   return [
-    condition ? t(`reports.conditions.${condition}.name`) : locationName,
+    ...(isListedSite ? [] : [locationName]),
+    ...(condition ? [t(`reports.conditions.${condition}.name`)] : []),
     getLondonTime(new Date(report.observedAt)),
     ...(report.photos.length > 0 ? [t("reports.photoCount", { count: report.photos.length })] : []),
   ].join(" · ");
