@@ -38,7 +38,7 @@ export function StartRouteButton({ route }: { route: Route }): ReactElement {
       {trip?.routeId === route.id ? (
         <Button
           icon="navigation-variant"
-          label={t("safari.follow.resume")}
+          label={t("trips.resumeWalk")}
           onPress={openFollowScreen}
         />
       ) : (
