@@ -136,6 +136,14 @@ defineScreen("report-form-condition", {
   prepare: (page, t) =>
     page.getByRole("radio", { name: t("reports.conditions.exposed.name") }).click(),
 });
+defineScreen("report-form-finds-advice", {
+  path: "/report/new?localId=report-1",
+  storage: createReportStorage({ status: "draft", type: "archaeology", isUnidentified: true }),
+  prepare: async (page, t) => {
+    await page.getByRole("radio", { name: t("reports.conditions.exposed.name") }).click();
+    await scrollToText(page, t("reports.findsAdvice"));
+  },
+});
 defineScreen("report-form-far-from-site", {
   ...SITE_FORM,
   device: { position: { lat: 51.672, lon: -4.696, accuracyM: 8 } },
@@ -181,6 +189,12 @@ defineScreen("report-picker-no-results", {
 defineScreen("report-location-picker", {
   ...SEAL_FORM,
   prepare: (page, t) => clickButton(page, t("reports.location.change")),
+});
+defineScreen("report-location-picker-no-fix", {
+  path: "/report/new",
+  device: { position: null, isOnline: false },
+  storage: createReportStorage({ status: "sent" }),
+  prepare: (page, t) => clickButton(page, t("reports.location.chooseOnMap")),
 });
 defineScreen("report-date-picker", {
   ...SEAL_FORM,

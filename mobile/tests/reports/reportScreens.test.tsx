@@ -5,6 +5,7 @@ import { DeviceEventEmitter, Keyboard, Modal, Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { CoastMap } from "@/basemap/components/CoastMap";
+import { setLatestFix } from "@/location/locationStore";
 import { loadReports } from "@/reports/reportLifecycle";
 import { getReports } from "@/reports/reportStore";
 
@@ -43,6 +44,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date("2027-07-10T12:00:00Z") });
   services = installTestServices();
   services.network.setConnected(false);
+  setLatestFix(undefined);
   await loadReports();
 });
 
