@@ -62,7 +62,7 @@ test("a card labels a shared illustration as a typical site", async ({ page }) =
   await openApp(page, { path: "/archaeology" });
 
   await expect(page.getByRole("button", { name: "Paddle steamer Albion" })).toContainText(
-    "Picture of a typical site",
+    "Typical site",
   );
 });
 

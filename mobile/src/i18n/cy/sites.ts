@@ -37,7 +37,7 @@ export const sites: WelshStrings<typeof english> = {
   showMap: "Dangos y map",
   showList: "Dangos y rhestr",
   map: "Map o’r safleoedd",
-  example: "Llun o safle nodweddiadol",
+  example: "Safle tebyg",
   reportNewFind: "Adrodd am safle newydd",
   empty: {
     title: "Dim safleoedd yma eto",

@@ -30,7 +30,7 @@ export const sites = {
   showMap: "Show the map",
   showList: "Show the list",
   map: "Map of the sites",
-  example: "Picture of a typical site",
+  example: "Typical site",
   reportNewFind: "Report a new find",
   empty: {
     title: "No sites here yet",
