@@ -4,8 +4,13 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/ui/AppText";
 import { applyOpacity, createThemedStyles } from "@/ui/theme";
 
+interface MapCreditProps {
+  bottomInset?: number;
+  isShort?: boolean;
+}
+
 /** The attribution that the land data's licence requires on every map drawn from it. */
-export function MapCredit({ bottomInset = 0 }: { bottomInset?: number }): ReactElement {
+export function MapCredit({ bottomInset = 0, isShort }: MapCreditProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -15,7 +20,7 @@ export function MapCredit({ bottomInset = 0 }: { bottomInset?: number }): ReactE
       maxFontSizeMultiplier={1.3}
       style={[styles.credit, { bottom: bottomInset }]}
     >
-      {t("basemap.credit")}
+      {t(isShort ? "basemap.shortCredit" : "basemap.credit")}
     </AppText>
   );
 }

@@ -16,6 +16,7 @@ import { StaticMarker } from "./StaticMarker";
 
 const PADDING = { top: 16, right: 16, bottom: 20, left: 16 };
 const MAX_ZOOM = 14;
+const MIN_FULL_CREDIT_WIDTH = 220;
 
 interface StaticMapProps {
   bounds: Bounds;
@@ -96,7 +97,7 @@ export function StaticMap({
           ))}
         </Svg>
       )}
-      <MapCredit />
+      {width > 0 && <MapCredit isShort={width < MIN_FULL_CREDIT_WIDTH} />}
     </View>
   );
 }

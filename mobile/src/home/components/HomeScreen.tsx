@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { CurrentZoneBanner } from "@/alerts/components/CurrentZoneBanner";
 import { ContentImage } from "@/content/components/ContentImage";
@@ -11,7 +11,7 @@ import { Card } from "@/ui/Card";
 import { Grid } from "@/ui/Grid";
 import { ListRow } from "@/ui/ListRow";
 import { PictureScrollView } from "@/ui/PictureScrollView";
-import { SCREEN_MARGIN } from "@/ui/theme";
+import { createThemedStyles, radii, SCREEN_MARGIN } from "@/ui/theme";
 import { useColumnCount } from "@/ui/useLayout";
 
 import { useRoundedPosition } from "../useRoundedPosition";
@@ -26,14 +26,15 @@ const STATUS_BAR_COLLAPSE_OFFSET = 12;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const position = useRoundedPosition();
   const columnCount = useColumnCount(MIN_PICTURE_TILE_WIDTH, 2);
   return (
     <PictureScrollView collapseOffset={STATUS_BAR_COLLAPSE_OFFSET}>
       <HomeHeader position={position} />
       <View style={styles.content}>
+        <CurrentZoneBanner style={styles.zoneBanner} />
         <ResumeTripButton />
-        <CurrentZoneBanner />
         <NoticeList isCompact />
         <Grid columnCount={columnCount} gap={8}>
           <MapTile position={position} />
@@ -59,13 +60,16 @@ export function HomeScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  // The first card overlaps the header's picture.
+const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     gap: 10,
-    marginTop: -48,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: SCREEN_MARGIN,
+    marginTop: -32,
+    padding: SCREEN_MARGIN,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
   },
+  // Overlaps the header's picture.
+  zoneBanner: { marginTop: -48 },
   picture: { height: TILE_PICTURE_HEIGHT },
-});
+}));

@@ -14,7 +14,7 @@ export const home: WelshStrings<typeof english> = {
   wildlife: "Bywyd gwyllt",
   wildlifePrompt: "Beth i’w weld y mis hwn",
   report: "Adrodd",
-  reportPrompt: "Rhywogaeth neu safle, hyd yn oed heb signal",
+  reportPrompt: "Rhywogaeth neu safle, heb angen signal",
   codes: "Codau",
   archaeology: "Archaeoleg",
   invasives: "Rhywogaethau goresgynnol",

@@ -10,8 +10,11 @@ import { Button } from "@/ui/Button";
 import { PictureScrollView } from "@/ui/PictureScrollView";
 import { createThemedStyles, radii } from "@/ui/theme";
 import { lightTheme } from "@/ui/themeColors";
+import { useIsLargeText, useIsNarrowWindow } from "@/ui/useLayout";
 
 const TITLE_OFFSET_FRACTION = 0.05;
+/** At a larger scale, the taglines push the language buttons off screen. */
+const MAX_TAGLINE_SCALE = 1.3;
 
 export function LanguageStep({
   onChoose,
@@ -22,7 +25,9 @@ export function LanguageStep({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const titleOffset = useWindowDimensions().height * TITLE_OFFSET_FRACTION;
-  const prompt = LANGUAGES.map((lng) => t("onboarding.chooseLanguage", { lng })).join(" · ");
+  const isNarrow = useIsNarrowWindow();
+  const separator = useIsLargeText() ? "\n" : " · ";
+  const prompt = LANGUAGES.map((lng) => t("onboarding.chooseLanguage", { lng })).join(separator);
 
   return (
     <PictureScrollView collapseOffset={titleOffset}>
@@ -40,13 +45,18 @@ export function LanguageStep({
               variant="heading"
               color={lng === "cy" ? "text" : "textSecondary"}
               accessibilityLanguage={lng}
-              style={styles.tagline}
+              maxFontSizeMultiplier={MAX_TAGLINE_SCALE}
+              style={isNarrow ? styles.narrowTagline : styles.tagline}
             >
               {t("onboarding.tagline", { lng })}
             </AppText>
           ))}
         </View>
-        <AppText variant="secondary" color="textSecondary" style={styles.prompt}>
+        <AppText
+          variant={isNarrow ? "caption" : "secondary"}
+          color="textSecondary"
+          style={styles.prompt}
+        >
           {prompt}
         </AppText>
         {LANGUAGES.map((language) => (
@@ -73,5 +83,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   tagline: { fontSize: 23, lineHeight: 30 },
+  narrowTagline: { fontSize: 20 },
   prompt: { marginTop: 8 },
 }));

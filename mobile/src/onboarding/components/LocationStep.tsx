@@ -31,7 +31,7 @@ export function LocationStep({ pendingChoice, onChoose, onBack }: LocationStepPr
   return (
     <DetailScreen
       title={t("onboarding.title")}
-      picture={<ContentImage illustrationId="grey-seal" style={styles.picture} />}
+      picture={<ContentImage illustrationId="wildlife-watching" style={styles.picture} />}
       onBack={onBack}
     >
       <View style={styles.content}>
@@ -72,7 +72,7 @@ export function LocationStep({ pendingChoice, onChoose, onBack }: LocationStepPr
 }
 
 const styles = StyleSheet.create({
-  picture: { flexGrow: 1, minHeight: 200 },
+  picture: { flexGrow: 1, minHeight: 240 },
   content: { gap: 8, marginBottom: -16 },
   rows: { marginHorizontal: -16 },
 });

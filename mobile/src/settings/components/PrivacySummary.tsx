@@ -10,7 +10,7 @@ import { useColumnCount } from "@/ui/useLayout";
 
 const SUMMARY_ITEMS = [
   { id: "noAccounts", icon: "account-off-outline" },
-  { id: "noAdverts", icon: "advertisements-off" },
+  { id: "noAdverts", icon: "tag-off-outline" },
   { id: "noTracking", icon: "eye-off-outline" },
 ] as const;
 

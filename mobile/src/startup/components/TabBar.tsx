@@ -1,13 +1,14 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { useUnsentReportCount } from "@/reports/reportStore";
 import { AppText } from "@/ui/AppText";
 import { Icon } from "@/ui/Icon";
 import { createThemedStyles, fonts, MIN_TARGET_SIZE, radii } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
+import { useIsNarrowWindow } from "@/ui/useLayout";
 
 const TABS = {
   index: { labelKey: "common.tabs.home", icon: "home-variant" },
@@ -16,9 +17,6 @@ const TABS = {
   reports: { labelKey: "common.tabs.reports", icon: "clipboard-text" },
   settings: { labelKey: "common.tabs.settings", icon: "cog" },
 } as const;
-
-/** Below this window width, the Welsh labels need a smaller font to stay apart. */
-const MIN_REGULAR_WIDTH = 360;
 
 type TabName = keyof typeof TABS;
 
@@ -35,7 +33,7 @@ interface TabProps {
 function Tab({ name, isSelected, unsentCount, onPress }: TabProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const { labelKey, icon } = TABS[name];
   const title = t(labelKey);
   const color = isSelected ? "primary" : "textSecondary";
