@@ -23,6 +23,7 @@ function SpeciesTile({ species, isReported }: SpeciesPictureProps): ReactElement
       role="button"
       label={isReported ? `${name}, ${t("safari.big5.reported")}` : name}
       onPress={() => openSpecies(species.id)}
+      style={styles.tile}
     >
       <SpeciesPicture species={species} isReported={isReported} />
       <ContentText item={species} field="name" variant="name" style={styles.name} />
@@ -52,4 +53,7 @@ export function SpeciesGrid({ items, children }: SpeciesGridProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ name: { marginTop: 6, fontSize: 15, lineHeight: 19 } });
+const styles = StyleSheet.create({
+  tile: { paddingBottom: 4 },
+  name: { marginTop: 6, fontSize: 15, lineHeight: 19 },
+});

@@ -1,51 +1,37 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useIsOnline } from "@/network/connectionStore";
 import { AppText } from "@/ui/AppText";
 import { Banner } from "@/ui/Banner";
-import { Button } from "@/ui/Button";
 import { IconButton } from "@/ui/IconButton";
-import { useIsLargeText } from "@/ui/useLayout";
 
+import { useIsNarrowHeader } from "../../hooks/useIsNarrowHeader";
 import { openNewReport } from "../../reportRoutes";
 import { useReports, useUnreadableReportCount } from "../../reportStore";
 
-/** Below this window width, at 100% text size, the Welsh title wraps beside the button. */
-const MIN_WIDTH_FOR_LARGE_TITLE = 350;
-
-function TitleRow(): ReactElement {
-  const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
-  const { width, fontScale } = useWindowDimensions();
-  const titleVariant = width < MIN_WIDTH_FOR_LARGE_TITLE * fontScale ? "compactTitle" : "title";
-  const NewReportButton = isLargeText ? Button : IconButton;
-  return (
-    <View style={[styles.stack, !isLargeText && styles.row]}>
-      <AppText role="heading" variant={titleVariant} style={styles.title}>
-        {t("reports.title")}
-      </AppText>
-      <NewReportButton
-        variant="primary"
-        icon="plus"
-        label={t("reports.newReport")}
-        onPress={openNewReport}
-      />
-    </View>
-  );
-}
-
 export function ReportListHeader(): ReactElement {
   const { t } = useTranslation();
+  const titleVariant = useIsNarrowHeader() ? "compactTitle" : "title";
   const isOnline = useIsOnline();
   const unreadableCount = useUnreadableReportCount();
   const hasWaitingReports = useReports().some(
     ({ status }) => status === "queued" || status === "failed",
   );
   return (
-    <View style={[styles.stack, styles.header]}>
-      <TitleRow />
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <AppText role="heading" variant={titleVariant} style={styles.title}>
+          {t("reports.title")}
+        </AppText>
+        <IconButton
+          variant="primary"
+          icon="plus"
+          label={t("reports.newReport")}
+          onPress={openNewReport}
+        />
+      </View>
       {!isOnline && hasWaitingReports && (
         <Banner icon="cloud-off-outline" message={t("reports.list.offline")} />
       )}
@@ -61,8 +47,7 @@ export function ReportListHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: 8 },
-  stack: { gap: 12 },
+  header: { gap: 12, marginBottom: 8 },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 8 },
   title: { flexShrink: 1 },
 });

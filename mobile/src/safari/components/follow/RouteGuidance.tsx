@@ -59,7 +59,7 @@ export function RouteGuidance({ route, fix }: RouteGuidanceProps): ReactElement 
           <AppText variant="secondary" color="textSecondary">
             {t("safari.follow.distanceLeft")}
           </AppText>
-          <AppText variant={progress ? "figure" : "bodyStrong"}>
+          <AppText variant={progress ? "figure" : "heading"}>
             {progress ? formatDistance(progress.remainingM) : t("safari.follow.noPosition")}
           </AppText>
         </View>

@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 
 import { StaticMap } from "@/basemap/components/StaticMap";
 import { CardList } from "@/ui/Card";
-import { IconButton } from "@/ui/IconButton";
 import { ListRow } from "@/ui/ListRow";
 import { showOnMap } from "@/ui/showOnMap";
 import { useTheme } from "@/ui/theme";
@@ -31,14 +30,11 @@ export function RouteMapCard({ route }: { route: Route }): ReactElement {
       <ListRow
         title={t("safari.route.indicative.title")}
         subtitle={t("safari.route.indicative.message")}
-        trailing={
-          <IconButton
-            variant="tonal"
-            icon="map-outline"
-            label={t("safari.route.showOnMap")}
-            onPress={() => showOnMap(toLatLon(route.line.coordinates[0]))}
-          />
-        }
+      />
+      <ListRow
+        icon="map-outline"
+        title={t("safari.route.showOnMap")}
+        onPress={() => showOnMap(toLatLon(route.line.coordinates[0]))}
       />
     </CardList>
   );

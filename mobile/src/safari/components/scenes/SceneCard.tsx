@@ -8,17 +8,15 @@ import { ContentText } from "@/content/components/ContentText";
 import { useContentText } from "@/content/useContentText";
 import { PressableCard } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
-import { Tag } from "@/ui/Tag";
-import { useIsLargeText } from "@/ui/useLayout";
 
 import { getImageUrl, SCENE_VERSIONS } from "../../viewer/panoramaImages";
 import { SceneCredit } from "./SceneCredit";
+import { SceneLabel } from "./SceneLabel";
 import { ScenePicture } from "./ScenePicture";
 
 export function SceneCard({ scene }: { scene: Scene }): ReactElement {
   const { t } = useTranslation();
   const getText = useContentText();
-  const isLargeText = useIsLargeText();
   return (
     <PressableCard
       label={t("safari.scene.label", { name: getText(scene, "label") })}
@@ -28,11 +26,9 @@ export function SceneCard({ scene }: { scene: Scene }): ReactElement {
         {SCENE_VERSIONS.map((version) => (
           <View key={version} style={styles.fill}>
             <ScenePicture imageUrl={getImageUrl(scene, version)} style={styles.picture} />
-            {!isLargeText && (
-              <View style={styles.tag}>
-                <Tag label={t(`safari.scene.versions.${version}`)} />
-              </View>
-            )}
+            <View style={styles.label}>
+              <SceneLabel label={t(`safari.scene.versions.${version}`)} />
+            </View>
           </View>
         ))}
       </View>
@@ -51,6 +47,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   pictures: { flexDirection: "row", gap: 2 },
   picture: { aspectRatio: 1 },
-  tag: { position: "absolute", top: 8, left: 8 },
+  label: { position: "absolute", top: 8, left: 8 },
   footer: { flexDirection: "row", alignItems: "center", gap: 8, padding: 14 },
 });

@@ -9,14 +9,19 @@ import { getImageUrl, isBundledPanorama, type SceneVersion } from "../../viewer/
 interface SceneCreditProps {
   scene: Scene;
   version: SceneVersion;
+  maxFontSizeMultiplier?: number;
 }
 
-export function SceneCredit({ scene, version }: SceneCreditProps): ReactElement {
+export function SceneCredit({
+  scene,
+  version,
+  maxFontSizeMultiplier,
+}: SceneCreditProps): ReactElement {
   const { t } = useTranslation();
   const imageUrl = getImageUrl(scene, version);
   const credit = scene.imageCredits[imageUrl];
   return (
-    <AppText variant="caption" color="textSecondary">
+    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontSizeMultiplier}>
       {isBundledPanorama(imageUrl) && t("safari.scene.impression")}
       {credit && t("safari.scene.credit", credit)}
     </AppText>

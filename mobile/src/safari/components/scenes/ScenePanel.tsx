@@ -15,6 +15,7 @@ import { VersionToggle, type VersionToggleProps } from "./VersionToggle";
 
 /** Below this window height, at 100% text size, the caption would hide too much of the panorama. */
 const MIN_HEIGHT_FOR_CAPTION = 660;
+const MAX_TITLE_SCALE = 1.4;
 
 export function ScenePanel({
   scene,
@@ -36,9 +37,9 @@ export function ScenePanel({
             item={scene}
             field="label"
             variant="name"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
           />
-          <SceneCredit scene={scene} version={version} />
+          <SceneCredit scene={scene} version={version} maxFontSizeMultiplier={MAX_TITLE_SCALE} />
         </View>
         <IconButton
           variant="tonal"
@@ -53,7 +54,7 @@ export function ScenePanel({
       <VersionToggle version={version} onVersionChange={onVersionChange} />
       {isSheetOpen && (
         <Sheet title={t("safari.scene.explanation")} onClose={() => setIsSheetOpen(false)}>
-          <SceneExplanation scene={scene} />
+          <SceneExplanation hasPictures scene={scene} />
         </Sheet>
       )}
     </View>

@@ -18,6 +18,7 @@ import { getImageUrl, type SceneVersion } from "../../viewer/panoramaImages";
 import { RegionGuard } from "../RegionGuard";
 import { SceneFailureScreen } from "./SceneFailureScreen";
 import { ScenePanel } from "./ScenePanel";
+import { ScenePlaceholder } from "./ScenePlaceholder";
 import { ViewerControls } from "./ViewerControls";
 
 function SceneViewer({ scene }: { scene: Scene }): ReactElement {
@@ -48,7 +49,7 @@ function SceneViewer({ scene }: { scene: Scene }): ReactElement {
   const hasPanorama = state.shownImageUrl !== undefined;
   return (
     <View style={styles.screen}>
-      {isFocused && hasPanorama && <StatusBar style="dark" />}
+      {isFocused && <StatusBar style="dark" />}
       <View
         accessible
         role="img"
@@ -63,7 +64,7 @@ function SceneViewer({ scene }: { scene: Scene }): ReactElement {
           onProcessTerminate={() => dispatch({ type: "processTerminated" })}
         />
       </View>
-      {!hasPanorama && <View style={[StyleSheet.absoluteFill, styles.screen]} />}
+      {!hasPanorama && <ScenePlaceholder imageUrl={imageUrl} />}
       <ViewerControls imageUrl={imageUrl} state={state} onCommand={sendCommand} />
       <ScenePanel {...sceneProps} />
     </View>

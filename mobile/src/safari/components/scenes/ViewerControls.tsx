@@ -3,16 +3,16 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { LoadingState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
 import { navigateBack } from "@/ui/navigateBack";
-import { lightTheme } from "@/ui/themeColors";
+import { useTheme } from "@/ui/theme";
 
 import type { ViewerCommand } from "../../viewer/messages";
 import { isBundledPanorama } from "../../viewer/panoramaImages";
 import type { ViewerState } from "../../viewer/viewerState";
 import { Compass } from "./Compass";
 import { MotionButton } from "./MotionButton";
+import { SceneLabel } from "./SceneLabel";
 import { TurnButtons } from "./TurnButtons";
 
 interface ViewerControlsProps {
@@ -29,8 +29,10 @@ export function ViewerControls({
   onCommand,
 }: ViewerControlsProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasPanorama = shownImageUrl !== undefined;
+  const loadingLabel = t("safari.viewer.loading");
 
   return (
     <View style={[styles.container, { paddingTop: insets.top + 6 }]}>
@@ -43,20 +45,19 @@ export function ViewerControls({
         />
         {hasPanorama && isBundledPanorama(shownImageUrl) && <Compass bearingDeg={angle.yawDeg} />}
       </View>
-      {hasPanorama && shownImageUrl !== imageUrl && (
-        <ActivityIndicator
-          accessibilityLabel={t("safari.viewer.loading")}
-          size="large"
-          color={lightTheme.colors.surface}
-        />
+      {shownImageUrl !== imageUrl && (
+        <View style={styles.loading}>
+          <SceneLabel
+            label={loadingLabel}
+            leading={<ActivityIndicator accessibilityLabel={loadingLabel} color={colors.primary} />}
+          />
+        </View>
       )}
-      {hasPanorama ? (
+      {hasPanorama && (
         <View style={styles.row}>
           <TurnButtons onCommand={onCommand} />
           <MotionButton onCommand={onCommand} />
         </View>
-      ) : (
-        <LoadingState message={t("safari.viewer.loading")} />
       )}
     </View>
   );
@@ -64,6 +65,7 @@ export function ViewerControls({
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: "space-between", padding: 12, pointerEvents: "box-none" },
+  loading: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
   row: {
     flexDirection: "row",
     alignItems: "center",
