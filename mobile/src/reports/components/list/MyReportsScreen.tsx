@@ -1,7 +1,6 @@
 import type { LocalDate } from "@glannau/core/time/londonTime";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { formatRelativeDate } from "@/i18n/formatDate";
@@ -29,7 +28,6 @@ function DateHeading({ date }: { date: LocalDate }): ReactElement {
 
 /** `header` stays fixed above the list. */
 export function MyReportsScreen({ header }: { header?: ReactNode }): ReactElement {
-  const { t } = useTranslation();
   const reports = useReports();
 
   if (reports.length === 0) {

@@ -16,7 +16,7 @@ import { SearchField } from "@/ui/SearchField";
 import { SCREEN_MARGIN } from "@/ui/theme";
 
 import { isSpeciesOfType } from "../../form/formValues";
-import { isSpecies, type Subject } from "../../subject";
+import type { Subject } from "../../subject";
 import { FullScreenModal } from "../FullScreenModal";
 import { SubjectRow } from "./SubjectRow";
 import { UnidentifiedRow } from "./UnidentifiedRow";
