@@ -6,6 +6,7 @@ import { Icon, type IconName } from "./Icon";
 import { createThemedStyles, MIN_TARGET_SIZE, radii, useTheme } from "./theme";
 import type { ColorRole } from "./themeColors";
 import { Touchable } from "./Touchable";
+import { useIsLargeText } from "./useLayout";
 
 const LABEL_COLORS = {
   primary: "onPrimary",
@@ -40,6 +41,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -51,7 +53,9 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, styles[variant], style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy && <Icon name={icon} size={isCompact ? 18 : 22} color={color} />}
+      {icon && !isBusy && !isLargeText && (
+        <Icon name={icon} size={isCompact ? 18 : 22} color={color} />
+      )}
       <AppText variant={isCompact ? "label" : "bodyStrong"} color={color} style={styles.label}>
         {label}
       </AppText>

@@ -9,6 +9,8 @@ import { formatDuration } from "../tripStatus";
 import { type Motion, MPS_PER_KNOT } from "../velocity";
 
 const UNKNOWN_VALUE = "–";
+/** Keeps the three figures in one row on a 320 pt screen. */
+const MAX_FIGURE_SCALE = 1.1;
 
 interface TripFigureProps {
   label: string;
@@ -31,7 +33,9 @@ function TripFigure({ label, value, unit }: TripFigureProps): ReactElement {
         {label}
       </AppText>
       <View style={styles.value}>
-        <AppText variant="figure">{value ?? UNKNOWN_VALUE}</AppText>
+        <AppText variant="figure" maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
+          {value ?? UNKNOWN_VALUE}
+        </AppText>
         {value && unit && (
           <AppText
             variant="secondary"
