@@ -1,6 +1,6 @@
 export const wildlife = {
   title: "Wildlife",
-  searchPlaceholder: "English, Welsh or scientific name",
+  searchPlaceholder: "English, Welsh or Latin name",
   thisMonth: "This month",
   invasive: "Invasive",
   speciesCount_one: "{{count}} species",

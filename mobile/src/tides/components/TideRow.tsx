@@ -24,7 +24,7 @@ export function TideRow({ tide, isPast }: { tide: Tide; isPast: boolean }): Reac
         <Icon name={tide.type === "high" ? "arrow-up" : "arrow-down"} size={20} />
         <AppText color={color}>{t(`tides.types.${tide.type}`)}</AppText>
       </View>
-      <View style={styles.cells}>
+      <View style={[styles.cells, styles.figures]}>
         <AppText variant="bodyStrong" color={color} style={styles.time}>
           {formatTime(tide.timeMs)}
         </AppText>
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   container: { paddingHorizontal: 16, paddingVertical: 15 },
   singleLine: { flexDirection: "row", justifyContent: "space-between" },
   cells: { flexDirection: "row", alignItems: "center", gap: 12 },
+  figures: { justifyContent: "space-between" },
   time: { fontSize: 18, fontVariant: ["tabular-nums"] },
   height: { minWidth: 56, textAlign: "right", fontVariant: ["tabular-nums"] },
 });

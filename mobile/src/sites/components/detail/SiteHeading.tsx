@@ -23,12 +23,13 @@ export function SiteHeading({ site }: { site: Site }): ReactElement {
   const period = getText(site, "period");
   return (
     <View style={styles.heading}>
-      <SiteCategoryLabel site={site} />
-      <ContentText role="heading" item={site} field="name" variant="compactTitle" />
-      <AppText color="textSecondary" style={styles.subtitle}>
-        {otherName === name ? countyName : `${otherName} · ${countyName}`}
-      </AppText>
+      <View style={styles.names}>
+        <SiteCategoryLabel site={site} />
+        <ContentText role="heading" item={site} field="name" variant="compactTitle" />
+        {otherName !== name && <AppText color="textSecondary">{otherName}</AppText>}
+      </View>
       <TagList>
+        <Tag icon="map-marker-outline" label={countyName} />
         {period !== "" && <Tag icon="history" label={period} />}
         {site.protection && (
           <Tag
@@ -43,6 +44,6 @@ export function SiteHeading({ site }: { site: Site }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 4 },
-  subtitle: { marginBottom: 8 },
+  heading: { gap: 12 },
+  names: { gap: 4 },
 });
