@@ -51,14 +51,16 @@ export function StartTripSheet({
       {isBlocked ? (
         <ProblemBanner problem={problem} title={t("trips.startSheet.blocked")} />
       ) : (
-        <TripIntroduction isWalk={routeId !== undefined} />
+        <>
+          <TripIntroduction isWalk={routeId !== undefined} />
+          <Banner
+            icon="battery-alert-variant-outline"
+            title={t("common.batteryWarning")}
+            message={t("trips.startSheet.expiry", { hours: MAX_TRIP_HOURS })}
+          />
+          <AlertsOffBanner />
+        </>
       )}
-      <Banner
-        icon="battery-alert-variant-outline"
-        title={t("common.batteryWarning")}
-        message={t("trips.startSheet.expiry", { hours: MAX_TRIP_HOURS })}
-      />
-      <AlertsOffBanner />
       <Button
         icon="play"
         label={t("trips.startSheet.confirm")}
