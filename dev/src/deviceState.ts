@@ -13,7 +13,7 @@ export interface SimulatedPosition extends LatLon {
   courseDeg?: number;
 }
 
-export interface ShownNotification {
+interface ShownNotification {
   title: string;
   body: string;
   /** The route that a tap opens. */

@@ -8,5 +8,3 @@ export const recordsCentreSchema = z.object({
   nameCy: translationSchema,
   website: z.url({ protocol: /^https$/ }).optional(),
 });
-
-export type RecordsCentre = z.infer<typeof recordsCentreSchema>;

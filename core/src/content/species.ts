@@ -11,7 +11,7 @@ export const SPECIES_GROUPS = [
   "seaweeds",
 ] as const;
 
-export const HABITATS = [
+const HABITATS = [
   "beach",
   "cliff",
   "dune",

@@ -1,4 +1,4 @@
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;

@@ -13,7 +13,7 @@ const MIN_CARD_WIDTH = 130;
 const MAX_COLUMN_COUNT = 2;
 const CELL_PADDING = 6;
 
-export interface SpeciesSection {
+interface SpeciesSection {
   title: string;
   species: readonly Species[];
 }
