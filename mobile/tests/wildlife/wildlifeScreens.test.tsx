@@ -164,7 +164,7 @@ it.each([
 
   await act(async () => location.emitFix({ lat: 51.8, lon: -5.0 }));
 
-  await waitFor(() => expect(screen.queryByRole("heading", RECORDS_HEADING)).toBeNull());
+  await waitFor(() => expect(screen.queryByRole("heading", RECORDS_HEADING)).not.toBeOnTheScreen());
   expect(screen.queryByRole("alert")).toBeNull();
   expect(screen.getByRole("heading", { name: "Grey seal" })).toBeOnTheScreen();
 });
