@@ -14,6 +14,9 @@ async function writeJson(relativePath: string, value: unknown): Promise<void> {
   await writeFile(outputPath, `${JSON.stringify(value)}\n`);
 }
 
+/** Hermes stores an integer in 4 bytes and a fraction in 8, so the shoreline is scaled to integers. */
+const SHORELINE_UNITS_PER_DEGREE = 10_000;
+
 const land = readLand();
 const extents = readAreaExtents();
 const shoreline = sampleShoreline(land, extents);
@@ -21,8 +24,9 @@ const areas = createAreas(extents, shoreline);
 
 await writeJson("core/src/geo/generated/land.json", createLandData(land));
 await writeJson("core/src/geo/generated/shoreline.json", {
-  lats: shoreline.map(([, lat]) => lat),
-  lons: shoreline.map(([lon]) => lon),
+  unitsPerDegree: SHORELINE_UNITS_PER_DEGREE,
+  lats: shoreline.map(([, lat]) => Math.round(lat * SHORELINE_UNITS_PER_DEGREE)),
+  lons: shoreline.map(([lon]) => Math.round(lon * SHORELINE_UNITS_PER_DEGREE)),
 });
 for (const area of areas) await writeJson(`content/areas/${area.properties.id}.geojson`, area);
 

@@ -16,7 +16,11 @@ let shorelinePoints: LatLon[] | undefined;
  * apart, so at `COAST_LIMIT_M` the nearest one is within 2 m of the distance to the line.
  */
 export function getShorelinePoints(): readonly LatLon[] {
-  shorelinePoints ??= shoreline.lats.map((lat, index) => ({ lat, lon: shoreline.lons[index] }));
+  const { lats, lons, unitsPerDegree } = shoreline;
+  shorelinePoints ??= lats.map((lat, index) => ({
+    lat: lat / unitsPerDegree,
+    lon: lons[index] / unitsPerDegree,
+  }));
   return shorelinePoints;
 }
 
