@@ -24,6 +24,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,
+    locale: "en-GB",
     // Far from Wales, so that a date in the phone's time zone fails a test.
     timezoneId: "America/New_York",
     // The 360° viewer needs WebGL, which a machine without a GPU provides in software.

@@ -6,7 +6,7 @@ import { type AppState, openApp } from "./app";
 import { test } from "./test";
 import { createTranslator } from "./translate";
 
-/** Long enough for a sheet's spring, an image's fade and the map's tiles. */
+/** Long enough for a sheet's spring, an image's fade and unpacking the basemap. */
 const ANIMATION_DURATION_MS = 900;
 
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
@@ -54,6 +54,9 @@ export function defineScreen(screenName: string, state: ScreenState) {
       for (const colorScheme of ["light", "dark"] as const) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(ANIMATION_DURATION_MS);
+        await page.waitForFunction(() =>
+          [...document.querySelectorAll(".leaflet-container img")].every((image) => image.complete),
+        );
         await page.screenshot({ path: `screenshots/${screenName}/${name}-${colorScheme}.png` });
         if (name === "en-390") expect.soft(await findSeriousViolations(page)).toEqual([]);
       }
