@@ -25,7 +25,8 @@ export function SpeciesFilterChips({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <ChipRow>
+    // The key resets the scroll offset when the month chip comes or goes.
+    <ChipRow key={String(hasMonthFilter)}>
       {hasMonthFilter && (
         <>
           <Chip
