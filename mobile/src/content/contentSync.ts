@@ -1,4 +1,3 @@
-import { getMediaPaths } from "@glannau/core/content/media";
 import { SECOND_MS } from "@glannau/core/time/durations";
 
 import { requestJson } from "@/network/apiClient";
@@ -52,7 +51,7 @@ async function commitState(state: Required<ContentState>): Promise<void> {
   await writeContentCache(state);
   setContentState(state);
   await deleteStaleCacheFiles();
-  await deleteMediaExcept(getMediaPaths(state.content));
+  await deleteMediaExcept(Object.keys(state.mediaSizes));
 }
 
 /** Brings the content up to date, all or nothing. If the server or storage fails, it rejects. */
