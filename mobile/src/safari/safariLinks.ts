@@ -4,7 +4,3 @@ import { router } from "expo-router";
 export function openBig5Report(speciesId?: string): void {
   router.navigate({ pathname: "/report/new", params: { type: "safariBig5", speciesId } });
 }
-
-export function openSpecies(speciesId: string): void {
-  router.push(`/species/${speciesId}`);
-}

@@ -6,10 +6,10 @@ import { ContentText } from "@/content/components/ContentText";
 import { useContentText } from "@/content/useContentText";
 import { AppText } from "@/ui/AppText";
 import { Grid } from "@/ui/Grid";
+import { openSpecies } from "@/ui/openSpecies";
 import { Touchable } from "@/ui/Touchable";
 import { useColumnCount } from "@/ui/useLayout";
 
-import { openSpecies } from "../safariLinks";
 import { SpeciesPicture, type SpeciesPictureProps } from "./SpeciesPicture";
 
 const MIN_COLUMN_WIDTH = 104;

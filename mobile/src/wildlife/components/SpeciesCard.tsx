@@ -6,11 +6,11 @@ import { StyleSheet, View } from "react-native";
 import { ContentText } from "@/content/components/ContentText";
 import { useContentText } from "@/content/useContentText";
 import { AppText } from "@/ui/AppText";
+import { openSpecies } from "@/ui/openSpecies";
 import { Tag } from "@/ui/Tag";
 import { fonts, radii } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 
-import { openSpecies } from "../speciesRoutes";
 import { SpeciesImage } from "./SpeciesImage";
 
 interface SpeciesCardProps {

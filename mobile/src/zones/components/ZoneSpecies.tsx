@@ -1,5 +1,4 @@
 import type { Zone } from "@glannau/core/content/zone";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -9,6 +8,7 @@ import { ContentText } from "@/content/components/ContentText";
 import { useContent } from "@/content/contentStore";
 import { useContentText } from "@/content/useContentText";
 import { Grid } from "@/ui/Grid";
+import { openSpecies } from "@/ui/openSpecies";
 import { Section } from "@/ui/Section";
 import { radii } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
@@ -30,7 +30,7 @@ export function ZoneSpecies({ zone }: { zone: Zone }): ReactElement | null {
             key={species.id}
             role="button"
             label={getText(species, "name")}
-            onPress={() => router.push(`/species/${species.id}`)}
+            onPress={() => openSpecies(species.id)}
             style={styles.tile}
           >
             <ContentImage

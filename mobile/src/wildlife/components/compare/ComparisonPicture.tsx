@@ -5,10 +5,10 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ContentText } from "@/content/components/ContentText";
 import { useContentText } from "@/content/useContentText";
 import { Icon } from "@/ui/Icon";
+import { openSpecies } from "@/ui/openSpecies";
 import { radii, SCREEN_MARGIN } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 
-import { openSpecies } from "../../speciesRoutes";
 import { AnnotatedIllustration } from "../AnnotatedIllustration";
 
 const BADGE_SCALE = 0.7;

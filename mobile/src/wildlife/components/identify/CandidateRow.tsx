@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { useContentText } from "@/content/useContentText";
 import { AppText } from "@/ui/AppText";
+import { openSpecies } from "@/ui/openSpecies";
 
 import type { Candidate } from "../../rankSpecies";
-import { openSpecies } from "../../speciesRoutes";
 import { SpeciesRow } from "../SpeciesRow";
 
 const VISIBLE_FIELD_MARK_COUNT = 2;
